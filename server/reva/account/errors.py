@@ -1,0 +1,11 @@
+from reva.core.errors import BadRequestError, ConflictError
+
+
+class InvalidCodeError(BadRequestError):
+    code = "invalid_code"
+    message = "The code is wrong, expired, used or out of attempts"
+
+
+class AccountSuspendedError(ConflictError):
+    code = "account_suspended"
+    message = "The operator has suspended this account"

@@ -1,0 +1,57 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from reva.account.codes import consume_code, issue_code
+from reva.account.errors import AccountSuspendedError
+from reva.account.schemas import SignInResult, SmsCodeRequest, SmsVerification
+from reva.bookings.invitations import claim_phone_invitations
+from reva.core.localization import LocalizedText
+from reva.core.rate_limits import RateLimit, enforce_rate_limit
+from reva.runtime import Runtime
+from reva.users.models import User, UserState
+from reva.users.phones import normalize_phone
+from reva.users.service import build_profile
+from reva.users.sessions import create_session_token
+
+CODES_PER_PHONE = RateLimit("sms_codes_per_phone", 5, timedelta(hours=1))
+
+
+async def enforce_address_limit(session: AsyncSession, runtime: Runtime, address: str) -> None:
+    max_requests = runtime.settings.sign_in_requests_per_address_per_hour
+    limit = RateLimit("sign_in_requests_per_address", max_requests, timedelta(hours=1))
+    await enforce_rate_limit(session, limit, address, runtime.get_time())
+
+
+async def send_sms_code(
+    session: AsyncSession, runtime: Runtime, request: SmsCodeRequest, client_address: str
+) -> None:
+    phone = normalize_phone(request.phone)
+    await enforce_address_limit(session, runtime, client_address)
+    await enforce_rate_limit(session, CODES_PER_PHONE, phone, runtime.get_time())
+    code = await issue_code(session, runtime, phone)
+    await session.commit()
+    text = LocalizedText(en=f"Your Reva code is {code}", he=f"קוד האימות שלך לרבע: {code}")
+    await runtime.services.sms_sender.send_sms(phone, text.get_text(request.language))
+
+
+async def sign_in_with_sms(
+    session: AsyncSession, runtime: Runtime, request: SmsVerification
+) -> SignInResult:
+    phone = normalize_phone(request.phone)
+    await consume_code(session, runtime, phone, request.code)
+    user = await session.scalar(select(User).where(User.phone == phone))
+    if user is None:
+        user = User(phone=phone, language=request.language, created_at=runtime.get_time())
+        session.add(user)
+        await session.flush()
+        await claim_phone_invitations(session, user, runtime.get_time())
+    return await start_session(session, runtime, user)
+
+
+async def start_session(session: AsyncSession, runtime: Runtime, user: User) -> SignInResult:
+    if user.state == UserState.SUSPENDED:
+        raise AccountSuspendedError
+    token = await create_session_token(session, runtime.settings, user.id, runtime.get_time())
+    return SignInResult(token=token, user=build_profile(user))

@@ -1,0 +1,3 @@
+from reva.runtime import Job
+
+JOBS: list[Job] = []

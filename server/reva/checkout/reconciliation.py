@@ -1,0 +1,100 @@
+"""Record what the processor says about a charge. Nothing else changes a payment's outcome."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from reva.checkout.payables import lock_payable
+from reva.core.database import claim_next_due_row
+from reva.integrations.payment_processor import Charge, ChargeStatus
+from reva.payments.cards import save_card
+from reva.payments.models import (
+    CHARGED_STATES,
+    Payment,
+    PaymentFailureReason,
+    PaymentMethod,
+    PaymentState,
+)
+from reva.payments.service import lock_payment
+from reva.runtime import Runtime
+
+MIN_LOOKUP_INTERVAL = timedelta(seconds=10)
+MAX_LOOKUP_INTERVAL = timedelta(hours=6)
+# A card form cannot be cancelled, so look-ups continue long after the payment counts as failed.
+LOOKUP_PERIOD = timedelta(days=30)
+PENDING_TIMEOUTS = {
+    PaymentMethod.CARD_FORM: timedelta(minutes=30),
+    PaymentMethod.SAVED_CARD: timedelta(minutes=2),
+}
+
+
+def mark_failed(payment: Payment, reason: PaymentFailureReason) -> None:
+    payment.state = PaymentState.FAILED
+    payment.failure_reason = reason
+
+
+async def record_charge(
+    session: AsyncSession, unlocked_payment: Payment, charge: Charge, now: datetime
+) -> None:
+    payable = await lock_payable(session, unlocked_payment, now)
+    payment = await lock_payment(session, unlocked_payment.id)
+    if payment.state in CHARGED_STATES:
+        return
+    if charge.card:
+        payment.card_brand = charge.card.brand
+        payment.card_last_digits = charge.card.last_digits
+    if charge.status == ChargeStatus.APPROVED:
+        await mark_succeeded(session, payment, charge, now)
+        await payable.apply_payment(payment)
+    elif charge.status == ChargeStatus.DECLINED:
+        mark_failed(payment, PaymentFailureReason.DECLINED)
+        if payment.method == PaymentMethod.SAVED_CARD:
+            payment.next_lookup_at = None
+    elif now - payment.created_at >= PENDING_TIMEOUTS[payment.method]:
+        mark_failed(payment, PaymentFailureReason.NOT_COMPLETED)
+    await session.flush()
+
+
+async def mark_succeeded(
+    session: AsyncSession, payment: Payment, charge: Charge, now: datetime
+) -> None:
+    payment.state = PaymentState.SUCCEEDED
+    payment.failure_reason = None
+    payment.processor_ref = charge.transaction_id
+    payment.succeeded_at = now
+    payment.next_lookup_at = None
+    if payment.save_card and charge.card and charge.card.token:
+        await save_card(session, payment.user_id, charge.card, now)
+
+
+async def reconcile_payment(runtime: Runtime, payment: Payment) -> None:
+    charge = await runtime.services.payment_processor.get_charge(payment.id)
+    async with runtime.database.begin_transaction() as session:
+        # An unknown reference can be a request that is still on its way to the processor.
+        await record_charge(
+            session, payment, charge or Charge(status=ChargeStatus.PENDING), runtime.get_time()
+        )
+
+
+async def handle_callback(runtime: Runtime, payment_id: UUID) -> None:
+    async with runtime.database.open_read_session() as session:
+        payment = await session.get(Payment, payment_id)
+    if payment and payment.state not in CHARGED_STATES:
+        await reconcile_payment(runtime, payment)
+
+
+async def reconcile_due_payments(runtime: Runtime) -> None:
+    while payment := await claim_due_payment(runtime):
+        await reconcile_payment(runtime, payment)
+
+
+async def claim_due_payment(runtime: Runtime) -> Payment | None:
+    now = runtime.get_time()
+    async with runtime.database.begin_transaction() as session:
+        payment = await claim_next_due_row(session, Payment, Payment.next_lookup_at, now)
+        if payment:
+            age = now - payment.created_at
+            interval = min(max(age / 4, MIN_LOOKUP_INTERVAL), MAX_LOOKUP_INTERVAL)
+            payment.next_lookup_at = now + interval if age < LOOKUP_PERIOD else None
+        return payment

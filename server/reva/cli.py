@@ -1,0 +1,45 @@
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from reva.club_api.commands import commands as club_commands
+from reva.core.settings import DatabaseSettings, Settings, load_settings
+from reva.feed.commands import commands as feed_commands
+from reva.live.sockets import MAX_SOCKET_MESSAGE_BYTES
+from reva.migrations import upgrade_database
+from reva.moderation.commands import commands as moderation_commands
+from reva.payments.commands import commands as refund_commands
+
+cli = typer.Typer(help="Operate a Reva server.", no_args_is_help=True, add_completion=False)
+cli.add_typer(club_commands, name="clubs")
+cli.add_typer(feed_commands, name="feeds")
+cli.add_typer(moderation_commands, name="moderation")
+cli.add_typer(refund_commands, name="refunds")
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Apply pending migrations to DATABASE_URL."""
+    upgrade_database(load_settings(DatabaseSettings).database_url)
+
+
+@cli.command("serve")
+def serve_api(
+    host: str = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+    workers: int = 1,
+) -> None:
+    """Serve the API and run the scheduled jobs."""
+    # Report missing settings once, before the workers start.
+    load_settings(Settings)
+    uvicorn.run(
+        "reva.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=None,
+        access_log=False,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+    )

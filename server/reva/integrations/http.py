@@ -1,0 +1,32 @@
+from collections.abc import Container
+
+import httpx
+import structlog
+
+from reva.core.errors import ServiceUnavailableError
+
+logger = structlog.get_logger()
+
+TIMEOUT = httpx.Timeout(8, connect=2)
+
+
+def create_http_client() -> httpx.AsyncClient:
+    return httpx.AsyncClient(timeout=TIMEOUT)
+
+
+async def send_request(
+    client: httpx.AsyncClient,
+    request: httpx.Request,
+    service_name: str,
+    accepted_error_statuses: Container[int] = (),
+) -> httpx.Response:
+    """Return the response, or raise ServiceUnavailableError when the outcome is unknown."""
+    try:
+        response = await client.send(request)
+    except httpx.HTTPError as error:
+        logger.warning("service_unreachable", service=service_name, error_type=type(error).__name__)
+        raise ServiceUnavailableError(f"The {service_name} is unreachable") from error
+    if not response.is_success and response.status_code not in accepted_error_statuses:
+        logger.warning("service_failed", service=service_name, status=response.status_code)
+        raise ServiceUnavailableError(f"The {service_name} answered {response.status_code}")
+    return response
