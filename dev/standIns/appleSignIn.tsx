@@ -1,0 +1,5 @@
+import type { AppleSignIn, ServerConnection } from '@/services/interfaces';
+
+export function createFakeAppleSignIn(_server: ServerConnection): AppleSignIn | null {
+  return null;
+}

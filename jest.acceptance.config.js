@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('./jest.config'),
+  globalSetup: '<rootDir>/dev/testServer/globalSetup.ts',
+  globalTeardown: '<rootDir>/dev/testServer/globalTeardown.ts',
+};

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Colors, Radius, Spacing } from '@/constants/theme';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { t } from '@/i18n';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Buttons that stay visible below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/**
+ * Open while it is mounted. iOS ignores a second modal, so a flow with several steps changes the
+ * content of one sheet. A sheet covers toasts, so it shows its errors with `ErrorNotice`.
+ */
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const animationType = useIsMotionReduced() ? 'none' : 'fade';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={animationType}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <Pressable
+          aria-hidden
+          onPress={onClose}
+          style={[styles.backdrop, { minHeight: insets.top + Spacing.lg }]}
+        />
+        <View
+          aria-modal
+          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, Spacing.lg) }]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              color="textSecondary"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, backgroundColor: Colors.overlay },
+  backdrop: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopStartRadius: Radius.xl,
+    borderTopEndRadius: Radius.xl,
+    backgroundColor: Colors.background,
+  },
+  header: { paddingTop: Spacing.md, paddingStart: Spacing.lg, paddingEnd: Spacing.xs },
+  // With `flex: 1`, a scroll view inside a content-sized parent has no height on a phone.
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: Spacing.md, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs },
+  footer: { paddingHorizontal: Spacing.lg, paddingTop: Spacing.md },
+});

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+
+import { getApiUrl } from '@/config/apiUrl';
+import type { AppServices } from '@/services/context';
+
+import { appleSignIn } from './appleSignIn';
+import { browser } from './browser';
+import { calendar } from './calendar';
+import { contacts } from './contacts';
+import { DatePicker } from './DatePicker';
+import { haptics } from './haptics';
+import { localization } from './localization';
+import { location } from './location';
+import { network } from './network';
+import { createPushReceiver } from './pushReceiver';
+import { secureStorage } from './secureStorage';
+import { createServerConnection } from './server';
+import { shareSheet } from './shareSheet';
+import { system } from './system';
+
+export function createDeviceServices(): AppServices {
+  return {
+    appleSignIn: Platform.OS === 'ios' ? appleSignIn : null,
+    browser,
+    cacheStorage: AsyncStorage,
+    calendar,
+    contacts,
+    DatePicker,
+    haptics,
+    localization,
+    location,
+    network,
+    pushReceiver: createPushReceiver(),
+    secureStorage,
+    server: createServerConnection(getApiUrl()),
+    shareSheet,
+    system,
+  };
+}

@@ -1,0 +1,14 @@
+import * as Location from 'expo-location';
+
+import type { LocationProvider } from '@/services/interfaces';
+
+export const location: LocationProvider = {
+  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  async getPosition() {
+    const { coords } = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+    });
+    return { lat: coords.latitude, lng: coords.longitude };
+  },
+};

@@ -1,0 +1,4 @@
+import type { invitation as english } from '../en/invitation';
+import type { Translation } from '../translation';
+
+export const invitation: Translation<typeof english> = {};
