@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import Range, insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Mapped
 
 from reva.availability.errors import SlotTakenError
 from reva.availability.models import CourtReservation
@@ -33,12 +32,12 @@ SELECT_OVERLAPPING_SLOTS = select(Slot.id, SLOT_STATE.label("state")).where(
 class CourtBooking(Protocol):
     """The fields of a booking that its reservation needs."""
 
-    id: Mapped[UUID]
-    club_id: Mapped[UUID]
-    court_id: Mapped[UUID]
-    start: Mapped[datetime]
-    end: Mapped[datetime]
-    change_number: Mapped[int]
+    id: UUID
+    club_id: UUID
+    court_id: UUID
+    start: datetime
+    end: datetime
+    change_number: int
 
 
 async def reserve_court(session: AsyncSession, booking: CourtBooking) -> None:
