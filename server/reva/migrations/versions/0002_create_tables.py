@@ -441,6 +441,106 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_messages_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "author_id",
+            "booking_id",
+            "idempotency_key",
+            name=op.f("uq_messages_author_id_booking_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_booking_id_sequence_number"),
+        "messages",
+        ["booking_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
+        "read_markers",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_read_markers_booking_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_markers_user_id")),
+        sa.PrimaryKeyConstraint("booking_id", "user_id", name=op.f("pk_read_markers")),
+    )
+    op.create_table(
+        "results",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("match_id", sa.Uuid(), nullable=True),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("played_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sets", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "winner", sa.Enum("A", "B", name="team", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "submitted",
+                "confirmed",
+                "disputed",
+                name="resultstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("submitted_by", sa.Uuid(), nullable=False),
+        sa.Column("auto_confirm_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by", sa.Uuid(), nullable=True),
+        sa.Column("replacement_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(booking_id, match_id) = 1", name=op.f("ck_results_one_source")
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_results_booking_id")
+        ),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_results_club_id")),
+        sa.ForeignKeyConstraint(["resolved_by"], ["users.id"], name=op.f("fk_results_resolved_by")),
+        sa.ForeignKeyConstraint(
+            ["submitted_by"], ["users.id"], name=op.f("fk_results_submitted_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_results")),
+    )
+    op.create_index(
+        op.f("ix_results_auto_confirm_at"),
+        "results",
+        ["auto_confirm_at"],
+        unique=False,
+        postgresql_where=sa.text("auto_confirm_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_results_booking_id"),
+        "results",
+        ["booking_id"],
+        unique=True,
+        postgresql_where=sa.text("replacement_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_results_match_id"),
+        "results",
+        ["match_id"],
+        unique=True,
+        postgresql_where=sa.text("replacement_id IS NULL"),
+    )
+    op.create_table(
         "shares",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -500,11 +600,45 @@ def upgrade() -> None:
         postgresql_where=sa.text("invited_phone IS NOT NULL"),
     )
     op.create_index(op.f("ix_shares_user_id"), "shares", ["user_id"], unique=False)
+    op.create_table(
+        "result_players",
+        sa.Column("result_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "team", sa.Enum("A", "B", name="team", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=True),
+        sa.Column("is_winner", sa.Boolean(), nullable=False),
+        sa.Column("is_reviewer", sa.Boolean(), nullable=False),
+        sa.Column("played_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("game_number", sa.Integer(), nullable=True),
+        sa.Column("level_before_tenths", sa.Integer(), nullable=True),
+        sa.Column("level_after_tenths", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["result_id"], ["results.id"], name=op.f("fk_result_players_result_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_result_players_user_id")),
+        sa.PrimaryKeyConstraint("result_id", "user_id", name=op.f("pk_result_players")),
+        sa.UniqueConstraint(
+            "user_id", "game_number", name=op.f("uq_result_players_user_id_game_number")
+        ),
+    )
+    op.create_index(
+        op.f("ix_result_players_user_id_played_at_result_id"),
+        "result_players",
+        ["user_id", "played_at", "result_id"],
+        unique=False,
+    )
     # ### end Alembic commands ###
 
 
 def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
+    op.drop_index(
+        op.f("ix_result_players_user_id_played_at_result_id"), table_name="result_players"
+    )
+    op.drop_table("result_players")
     op.drop_index(op.f("ix_shares_user_id"), table_name="shares")
     op.drop_index(
         op.f("ix_shares_invited_phone"),
@@ -519,6 +653,25 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_shares_booking_id"), table_name="shares")
     op.drop_table("shares")
+    op.drop_index(
+        op.f("ix_results_match_id"),
+        table_name="results",
+        postgresql_where=sa.text("replacement_id IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_results_booking_id"),
+        table_name="results",
+        postgresql_where=sa.text("replacement_id IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_results_auto_confirm_at"),
+        table_name="results",
+        postgresql_where=sa.text("auto_confirm_at IS NOT NULL"),
+    )
+    op.drop_table("results")
+    op.drop_table("read_markers")
+    op.drop_index(op.f("ix_messages_booking_id_sequence_number"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
     op.drop_index(
         op.f("ix_refunds_next_attempt_at"),
