@@ -2,6 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useResumePayment } from '@/features/payment/activePayment';
+
 /** Screens stay mounted in tabs and under other screens, so a return to one does not refetch. */
 function useRefetchOnNavigation(): void {
   const queryClient = useQueryClient();
@@ -14,5 +16,6 @@ function useRefetchOnNavigation(): void {
 /** Background work that lasts for as long as a user is signed in. */
 export function SessionEffects(): null {
   useRefetchOnNavigation();
+  useResumePayment();
   return null;
 }
