@@ -34,6 +34,8 @@ class Court(Entity):
     __tablename__ = "courts"
 
     club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"), index=True)
+    # The row id of the FacilityUse item that lists the court.
+    facility_use_id: Mapped[UUID | None] = mapped_column(index=True)
     name: Mapped[str]
     name_he: Mapped[str]
     sort_index: Mapped[int]
@@ -52,7 +54,7 @@ class Slot(Entity):
 
     # No foreign key: the feed can deliver a slot before its court.
     court_id: Mapped[UUID]
-    start: Mapped[datetime]
+    start: Mapped[datetime] = mapped_column(index=True)
     end: Mapped[datetime]
     duration_min: Mapped[int]
     price_agorot: Mapped[int]

@@ -34,6 +34,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
     )
     op.create_table(
+        "feed_item_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("modified", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feed_item_versions")),
+    )
+    op.create_index(
+        op.f("ix_feed_item_versions_expires_at"), "feed_item_versions", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "feeds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("source_name", sa.Text(), nullable=False),
+        sa.Column("first_url", sa.Text(), nullable=False),
+        sa.Column("next_url", sa.Text(), nullable=False),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("polled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feeds")),
+        sa.UniqueConstraint("first_url", name=op.f("uq_feeds_first_url")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -59,6 +82,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_slots")),
     )
     op.create_index(op.f("ix_slots_court_id_start"), "slots", ["court_id", "start"], unique=False)
+    op.create_index(op.f("ix_slots_start"), "slots", ["start"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -133,6 +157,7 @@ def upgrade() -> None:
         "courts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("facility_use_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("name_he", sa.Text(), nullable=False),
         sa.Column("sort_index", sa.Integer(), nullable=False),
@@ -141,6 +166,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_courts")),
     )
     op.create_index(op.f("ix_courts_club_id"), "courts", ["club_id"], unique=False)
+    op.create_index(op.f("ix_courts_facility_use_id"), "courts", ["facility_use_id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -704,6 +730,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_push_at IS NOT NULL"),
     )
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_courts_facility_use_id"), table_name="courts")
     op.drop_index(op.f("ix_courts_club_id"), table_name="courts")
     op.drop_table("courts")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
@@ -711,9 +738,13 @@ def downgrade() -> None:
     op.drop_table("availability_versions")
     op.drop_table("verification_codes")
     op.drop_table("users")
+    op.drop_index(op.f("ix_slots_start"), table_name="slots")
     op.drop_index(op.f("ix_slots_court_id_start"), table_name="slots")
     op.drop_table("slots")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
+    op.drop_table("feeds")
+    op.drop_index(op.f("ix_feed_item_versions_expires_at"), table_name="feed_item_versions")
+    op.drop_table("feed_item_versions")
     op.drop_table("clubs")
     # ### end Alembic commands ###
