@@ -1,0 +1,2 @@
+export { SharedLinkScreen as default } from '@/features/invitation/SharedLinkScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/components/RouteErrorBoundary';

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import * as z from 'zod';
+
+import type { PhoneInvitee } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { Hint } from '@/components/Notice';
+import { TextField } from '@/components/TextField';
+import { t } from '@/i18n';
+
+export const MAX_FIELD_LENGTH = 40;
+const MIN_PHONE_DIGITS = 9;
+
+/** Catches an incomplete number. Only the server knows which numbers are valid mobile numbers. */
+export const phoneInviteeSchema = z.object({
+  label: z
+    .string()
+    .trim()
+    .min(1, { error: () => t('bookingSetup.picker.nameRequired') })
+    .max(MAX_FIELD_LENGTH),
+  phone: z
+    .string()
+    .trim()
+    .max(MAX_FIELD_LENGTH, { error: () => t('errors.invalid_phone') })
+    .refine((phone) => phone.replace(/\D/g, '').length >= MIN_PHONE_DIGITS, {
+      error: () => t('errors.invalid_phone'),
+    }),
+});
+
+interface PhoneInviteeFormProps {
+  initialInvitee: PhoneInvitee;
+  /** Why the server refused the initial number. It is shown until that number is edited. */
+  phoneError?: string;
+  submitLabel: string;
+  onSubmit: (invitee: PhoneInvitee) => void;
+}
+
+export function PhoneInviteeForm({
+  initialInvitee,
+  phoneError,
+  submitLabel,
+  onSubmit,
+}: PhoneInviteeFormProps): ReactElement {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(phoneInviteeSchema),
+    defaultValues: initialInvitee,
+  });
+  return (
+    <>
+      <Controller
+        control={control}
+        name="label"
+        render={({ field, fieldState }) => (
+          <TextField
+            label={t('bookingSetup.picker.name')}
+            icon="person-outline"
+            autoCapitalize="words"
+            autoCorrect={false}
+            maxLength={MAX_FIELD_LENGTH}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="phone"
+        render={({ field, fieldState }) => (
+          <TextField
+            label={t('bookingSetup.picker.phone')}
+            icon="call-outline"
+            placeholder="050-000-0000"
+            keyboardType="phone-pad"
+            isLtr
+            maxLength={MAX_FIELD_LENGTH}
+            value={field.value}
+            error={fieldState.error?.message ?? (fieldState.isDirty ? undefined : phoneError)}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+      <Hint icon="link-outline" message={t('bookingSetup.picker.phoneHint')} />
+      <Button label={submitLabel} onPress={handleSubmit((invitee) => onSubmit(invitee))} />
+    </>
+  );
+}
