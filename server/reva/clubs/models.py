@@ -34,6 +34,7 @@ class Court(Entity):
     __tablename__ = "courts"
 
     club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"), index=True)
+    external_id: Mapped[str]
     # The row id of the FacilityUse item that lists the court.
     facility_use_id: Mapped[UUID | None] = mapped_column(index=True)
     name: Mapped[str]

@@ -43,6 +43,7 @@ def build_court_rows(
         {
             "id": derive_court_id(source_name, court.id),
             "club_id": derive_club_id(source_name, facility.location.id),
+            "external_id": court.id,
             "facility_use_id": facility_use_id,
             "name": court.name,
             "name_he": court.name_he or court.name,

@@ -84,7 +84,11 @@ class Factory:
         club = club or await self.create_club()
         return await self.insert_row(
             Court(
-                club_id=club.id, name=f"Court {number}", name_he=f"מגרש {number}", sort_index=number
+                club_id=club.id,
+                external_id=f"court-{number}",
+                name=f"Court {number}",
+                name_he=f"מגרש {number}",
+                sort_index=number,
             )
         )
 

@@ -157,6 +157,7 @@ def upgrade() -> None:
         "courts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
         sa.Column("facility_use_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("name_he", sa.Text(), nullable=False),
