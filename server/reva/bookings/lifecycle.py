@@ -5,8 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from reva.bookings.errors import BookingClosedError, GameStartedError
+from reva.bookings.events import publish_booking_update
 from reva.bookings.models import Booking, BookingState
-from reva.bookings.notifications import EXPIRED, notify_players
+from reva.bookings.notifications import CLAIM_EXPIRED, EXPIRED, notify_players
 from reva.bookings.rules import COVER_REPAYMENT_PERIOD, is_in_final_period
 from reva.bookings.seats import reopen_seat
 from reva.bookings.settlement import close_booking, settle_booking
@@ -42,6 +43,7 @@ async def apply_deadlines(session: AsyncSession, booking: Booking, now: datetime
     await release_expired_claims(session, booking, now)
     if booking.state == BookingState.CONFIRMED and booking.end <= now:
         booking.state = BookingState.PLAYED
+        await publish_booking_update(session, booking)
     if booking.end + COVER_REPAYMENT_PERIOD <= now:
         for share in booking.seats:
             share.due_agorot = 0
@@ -51,10 +53,13 @@ async def release_expired_claims(session: AsyncSession, booking: Booking, now: d
     expired_claims = [
         share for share in booking.seats if share.claim_expires_at and share.claim_expires_at <= now
     ]
+    if not expired_claims:
+        return
     for share in expired_claims:
         reopen_seat(booking, share)
-    if expired_claims:
-        await settle_booking(session, booking, RefundReason.NOT_OWED, now)
+    await settle_booking(session, booking, RefundReason.NOT_OWED, now)
+    user_ids = [share.user_id for share in expired_claims if share.user_id]
+    await notify_players(session, booking, user_ids, CLAIM_EXPIRED, now, route="/play")
 
 
 def require_not_closed(booking: Booking) -> None:

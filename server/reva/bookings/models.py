@@ -67,6 +67,11 @@ class Share(Entity):
     paid_agorot: Mapped[int]
     due_agorot: Mapped[int]
 
+    @property
+    def disclosed_user_id(self) -> UUID | None:
+        """The user id that other players may see."""
+        return None if self.invited_phone else self.user_id
+
 
 class Booking(Entity):
     __tablename__ = "bookings"

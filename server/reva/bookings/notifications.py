@@ -50,6 +50,14 @@ EXPIRED = BookingTemplate(
         he="{game}. לא כל החלקים שולמו בזמן. כל סכום ששילמת יוחזר.",
     ),
 )
+CLAIM_EXPIRED = BookingTemplate(
+    NotificationKind.BOOKING_CHANGED,
+    LocalizedText(en="Your seat was released", he="המקום שלך שוחרר"),
+    LocalizedText(
+        en="{game}. It wasn’t paid within 10 minutes.",
+        he="{game}. התשלום לא התקבל בתוך 10 דקות.",
+    ),
+)
 
 
 async def notify_players(

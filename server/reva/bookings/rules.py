@@ -67,3 +67,7 @@ def compute_renewed_hold_deadline(now: datetime, start: datetime) -> datetime:
 
 def is_in_final_period(now: datetime, start: datetime) -> bool:
     return now >= start - FINAL_PERIOD
+
+
+def is_leaving_allowed(now: datetime, start: datetime, *, was_confirmed: bool) -> bool:
+    return start - now > (FREE_CANCELLATION_NOTICE if was_confirmed else FINAL_PERIOD)

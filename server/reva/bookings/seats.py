@@ -27,18 +27,32 @@ def generate_invitation_token() -> str:
     return secrets.token_hex(16)
 
 
-def add_open_seat(booking: Booking, seat_index: int | None) -> Share:
-    share = Share(
+def build_open_share() -> Share:
+    return Share(
         id=uuid4(),
-        seat_index=seat_index,
         seat_state=SeatState.OPEN,
         state=ShareState.UNPAID,
         amount_agorot=0,
         paid_agorot=0,
         due_agorot=0,
     )
+
+
+def add_open_seat(booking: Booking, seat_index: int | None) -> Share:
+    share = build_open_share()
+    share.seat_index = seat_index
     booking.shares.append(share)
     return share
+
+
+def assign_seats(booking: Booking, seats: Sequence[Share]) -> None:
+    """Make `seats` the booking's seats, in that order. Every other occupancy ends."""
+    for share in booking.seats:
+        share.seat_index = None
+    for seat_index, share in enumerate(seats):
+        share.seat_index = seat_index
+        if share not in booking.shares:
+            booking.shares.append(share)
 
 
 def reopen_seat(booking: Booking, share: Share) -> Share:
@@ -67,19 +81,22 @@ async def resolve_invitees(
     session: AsyncSession, booking: Booking, invitees: Sequence[Invitee]
 ) -> list[ResolvedInvitee]:
     """Find each invitee's account, and refuse anyone who would then hold two seats."""
-    user_ids = booking.player_ids
-    phones = {share.invited_phone for share in booking.seats if share.invited_phone}
-    resolved_invitees = []
-    for index, invitee in enumerate(invitees):
-        resolved = await resolve_invitee(session, booking, invitee, f"invitees.{index}.phone")
-        if resolved.user_id in user_ids or resolved.phone in phones:
-            raise AlreadyInBookingError
-        if resolved.user_id:
-            user_ids.add(resolved.user_id)
-        if resolved.phone:
-            phones.add(resolved.phone)
-        resolved_invitees.append(resolved)
+    resolved_invitees = [
+        await resolve_invitee(session, booking, invitee, f"invitees.{index}.phone")
+        for index, invitee in enumerate(invitees)
+    ]
+    require_distinct_occupants(
+        [share.user_id or share.invited_phone for share in booking.seats]
+        + [invitee.user_id or invitee.phone for invitee in resolved_invitees]
+    )
     return resolved_invitees
+
+
+def require_distinct_occupants(identifiers: Sequence[UUID | str | None]) -> None:
+    """Each identifier is a user id or a phone number. None stands for no known occupant."""
+    known_identifiers = [identifier for identifier in identifiers if identifier]
+    if len(set(known_identifiers)) < len(known_identifiers):
+        raise AlreadyInBookingError
 
 
 async def resolve_invitee(

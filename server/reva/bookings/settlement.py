@@ -1,5 +1,6 @@
 """Bring a locked booking's shares, refunds and state in line with its seats and the ledger."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,6 +13,7 @@ from reva.bookings.rules import (
     Settlement,
     compute_renewed_hold_deadline,
     compute_settlement,
+    is_in_final_period,
 )
 from reva.clubs.rules import compute_refund
 from reva.payments.ledger import Ledger, load_ledger
@@ -22,6 +24,22 @@ async def load_booking_ledger(session: AsyncSession, booking: Booking) -> Ledger
     return await load_ledger(session, [share.id for share in booking.shares])
 
 
+def compute_seat_settlement(booking: Booking, seats: Sequence[Share], ledger: Ledger) -> Settlement:
+    """`seats` are the booking's own, or those that a change would give it."""
+    return compute_settlement(
+        booking.price_agorot,
+        [ledger.get_net_payment(share.id) for share in seats],
+        is_guaranteed=booking.is_guaranteed,
+    )
+
+
+def get_pending_deadline(booking: Booking, now: datetime) -> datetime:
+    """Return the deadline that applies if the booking is not fully paid at `now`."""
+    if booking.state == BookingState.PENDING:
+        return booking.hold_until
+    return compute_renewed_hold_deadline(now, booking.start)
+
+
 async def settle_booking(
     session: AsyncSession, booking: Booking, refund_reason: RefundReason, now: datetime
 ) -> None:
@@ -30,11 +48,7 @@ async def settle_booking(
     for share in booking.shares:
         if share.seat_index is None and share.state in (ShareState.UNPAID, ShareState.PAID):
             close_share(share, ledger, 100, refund_reason, now)
-    settlement = compute_settlement(
-        booking.price_agorot,
-        [ledger.get_net_payment(share.id) for share in booking.seats],
-        is_guaranteed=booking.is_guaranteed,
-    )
+    settlement = compute_seat_settlement(booking, booking.seats, ledger)
     for share, refund_agorot in zip(booking.seats, settlement.refunds, strict=True):
         ledger.refund_amount(share.id, refund_agorot, refund_reason, now)
         share.paid_agorot = ledger.get_net_payment(share.id)
@@ -58,13 +72,14 @@ def assign_share_amounts(booking: Booking, settlement: Settlement) -> None:
 async def confirm_booking(session: AsyncSession, booking: Booking, now: datetime) -> None:
     booking.state = BookingState.CONFIRMED
     booking.was_confirmed = True
+    booking.is_guaranteed |= is_in_final_period(now, booking.start)
     await notify_players(session, booking, booking.player_ids, CONFIRMED, now)
     await set_reservation_confirmed(session, booking, is_confirmed=True)
 
 
 async def renew_hold(session: AsyncSession, booking: Booking, now: datetime) -> None:
+    booking.hold_until = get_pending_deadline(booking, now)
     booking.state = BookingState.PENDING
-    booking.hold_until = compute_renewed_hold_deadline(now, booking.start)
     booking.hold_started_at = now
     await set_reservation_confirmed(session, booking, is_confirmed=False)
 
