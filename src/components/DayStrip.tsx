@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Spacing } from '@/constants/theme';
+import { addDays, formatDate, getLocalDate } from '@/utils/time';
+
+import { DateTile } from './DateTile';
+import { Touchable } from './Touchable';
+
+/** Today and the next two weeks. */
+const DAY_COUNT = 15;
+const TILE_MARGIN = 3;
+const ITEM_WIDTH = 50 + 2 * TILE_MARGIN;
+/** This many tiles fit before the selected one on the narrowest phone. */
+const LEADING_TILE_COUNT = 4;
+
+interface DayStripProps {
+  date: string | null;
+  onChange: (date: string) => void;
+}
+
+/** A row of days that scrolls to the screen's edges. Its parent has the standard side padding. */
+export function DayStrip({ date, onChange }: DayStripProps): ReactElement {
+  const today = getLocalDate();
+  const days = Array.from({ length: DAY_COUNT }, (_, index) => addDays(today, index));
+  if (date && date > today && !days.includes(date)) days.push(date);
+  const [firstIndex] = useState(Math.max(days.indexOf(date ?? today) - LEADING_TILE_COUNT, 0));
+  return (
+    <FlatList
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      data={days}
+      keyExtractor={(day) => day}
+      initialNumToRender={days.length}
+      initialScrollIndex={firstIndex}
+      getItemLayout={(_, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      renderItem={({ item: day }) => (
+        <Touchable
+          role="radio"
+          aria-label={formatDate(day, 'long')}
+          aria-checked={day === date}
+          isSelector
+          onPress={() => onChange(day)}
+          style={styles.item}
+        >
+          <DateTile date={day} variant={day === date ? 'selected' : 'outlined'} />
+        </Touchable>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, flexShrink: 0, marginHorizontal: -Spacing.lg },
+  content: { paddingHorizontal: Spacing.lg - TILE_MARGIN },
+  item: { width: ITEM_WIDTH, paddingHorizontal: TILE_MARGIN },
+});
