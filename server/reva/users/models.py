@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import INT4MULTIRANGE, JSONB, Range
 from sqlalchemy.orm import Mapped, mapped_column
 
 from reva.core.database import Base, Entity
@@ -46,6 +46,10 @@ class User(Entity):
     side: Mapped[Side] = mapped_column(default=Side.EITHER)
     style: Mapped[Style] = mapped_column(default=Style.BALANCED)
     availability: Mapped[list[dict[str, int]]] = mapped_column(JSONB, default=list)
+    # `availability` as minutes since Sunday 00:00, for matching. PostgreSQL merges overlaps.
+    availability_ranges: Mapped[list[Range[int]]] = mapped_column(
+        INT4MULTIRANGE, server_default="{}", deferred=True, deferred_raiseload=True
+    )
     home_city: Mapped[str | None]
     lat: Mapped[float | None]
     lng: Mapped[float | None]

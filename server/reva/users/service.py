@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.core.errors import InvalidFieldsError
 from reva.users import schemas
+from reva.users.availability import convert_to_week_ranges
 from reva.users.errors import ProfileIncompleteError
 from reva.users.levels import convert_to_level, convert_to_tenths
 from reva.users.models import User
@@ -32,6 +33,7 @@ def apply_profile_update(user: User, update: schemas.ProfileUpdate) -> None:
         set_level(user, update.level)
     if update.availability is not None:
         user.availability = [block.model_dump() for block in update.availability]
+        user.availability_ranges = convert_to_week_ranges(update.availability)
     if update.notify_prefs is not None:
         user.game_reminder_min = update.notify_prefs.game_reminder_min
         user.payment_reminders = update.notify_prefs.payment_reminders

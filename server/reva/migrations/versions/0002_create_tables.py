@@ -175,6 +175,9 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("availability", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "availability_ranges", postgresql.INT4MULTIRANGE(), server_default="{}", nullable=False
+        ),
         sa.Column("home_city", sa.Text(), nullable=True),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
@@ -472,6 +475,20 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "saved_partners",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["users.id"], name=op.f("fk_saved_partners_partner_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_partners_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "partner_id", name=op.f("pk_saved_partners")),
+    )
+    op.create_index(
+        op.f("ix_saved_partners_partner_id"), "saved_partners", ["partner_id"], unique=False
+    )
+    op.create_table(
         "tournament_pairs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("activity_id", sa.Uuid(), nullable=False),
@@ -576,6 +593,20 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_bookings_court_id_start"), "bookings", ["court_id", "start"], unique=False
+    )
+    op.create_index(
+        "ix_bookings_open_club",
+        "bookings",
+        ["club_id", "start"],
+        unique=False,
+        postgresql_where=sa.text("visibility = 'open'"),
+    )
+    op.create_index(
+        "ix_bookings_open_start",
+        "bookings",
+        ["start", "id"],
+        unique=False,
+        postgresql_where=sa.text("visibility = 'open'"),
     )
     op.create_index(op.f("ix_bookings_state_end"), "bookings", ["state", "end"], unique=False)
     op.create_table(
@@ -920,6 +951,16 @@ def downgrade() -> None:
     op.drop_table("refunds")
     op.drop_table("court_reservations")
     op.drop_index(op.f("ix_bookings_state_end"), table_name="bookings")
+    op.drop_index(
+        "ix_bookings_open_start",
+        table_name="bookings",
+        postgresql_where=sa.text("visibility = 'open'"),
+    )
+    op.drop_index(
+        "ix_bookings_open_club",
+        table_name="bookings",
+        postgresql_where=sa.text("visibility = 'open'"),
+    )
     op.drop_index(op.f("ix_bookings_court_id_start"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_club_id_change_number"), table_name="bookings")
     op.drop_table("bookings")
@@ -927,6 +968,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("tournament_pairs")
+    op.drop_index(op.f("ix_saved_partners_partner_id"), table_name="saved_partners")
+    op.drop_table("saved_partners")
     op.drop_table("saved_cards")
     op.drop_index(op.f("ix_registrations_user_id_activity_id"), table_name="registrations")
     op.drop_index(
