@@ -21,6 +21,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['/assets/'] }],
       // The compiler reports these, and the rules parse every imported package.
       'import/default': 'off',
       'import/namespace': 'off',

@@ -2,8 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Android turns image assets into drawables without a file path, which map tiles need.
-config.resolver.assetExts.push('tile');
+// The map's tiles ship as one binary asset.
+config.resolver.assetExts.push('pack');
 config.resolver.blockList.push(/[\\/]\.venv[\\/]/);
 
 module.exports = config;

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { getApiUrl } from '@/config/apiUrl';
 import { location } from '@/device/location';
+import { createTileMapView } from '@/device/map/TileMapView';
 import { createServerConnection } from '@/device/server';
+import { VideoPlayer } from '@/device/VideoPlayer';
 import type { AppServices } from '@/services/context';
 import type { InAppBrowser, Localization, NetworkMonitor } from '@/services/interfaces';
 import { showToast } from '@/stores/toast';
@@ -10,6 +12,7 @@ import { showToast } from '@/stores/toast';
 import { FakeDevice } from '../standIns/FakeDevice';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { API_URL_STORAGE_KEY } from './storageKeys';
+import { createTileBlobs } from './tileBlobs';
 
 const network: NetworkMonitor = {
   subscribe(listener) {
@@ -40,6 +43,11 @@ function createPopupBrowser(): InAppBrowser {
   };
 }
 
+async function copyToClipboard(text: string): Promise<void> {
+  await navigator.clipboard.writeText(text);
+  showToast('Copied. A phone opens its share sheet here.');
+}
+
 /** Uses the browser where it has the feature, and the fake device elsewhere. */
 export function createPreviewServices(): AppServices {
   const server = createServerConnection(localStorage.getItem(API_URL_STORAGE_KEY) ?? getApiUrl());
@@ -50,13 +58,10 @@ export function createPreviewServices(): AppServices {
     DatePicker: BrowserDatePicker,
     localization,
     location,
+    MapView: createTileMapView(createTileBlobs),
     network,
     secureStorage: AsyncStorage,
-    shareSheet: {
-      async shareText(message) {
-        await navigator.clipboard.writeText(message);
-        showToast('Copied. A phone opens its share sheet here.');
-      },
-    },
+    shareSheet: { shareText: copyToClipboard, shareVideo: copyToClipboard },
+    VideoPlayer,
   };
 }

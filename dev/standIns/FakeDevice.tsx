@@ -16,6 +16,7 @@ import { createFakeAppleSignIn } from './appleSignIn';
 import { FakePermission } from './FakePermission';
 import { FakePushReceiver } from './FakePushReceiver';
 import { Listeners } from './Listeners';
+import { FakeMapView, FakeVideoPlayer } from './mediaViews';
 import { MemoryStorage } from './MemoryStorage';
 
 class FakeLocation extends FakePermission implements LocationProvider {
@@ -43,6 +44,7 @@ export class FakeDevice {
   hasOpenedSettings = false;
   readonly calendarEvents: CalendarEvent[] = [];
   readonly sharedTexts: string[] = [];
+  readonly sharedVideoUrls: string[] = [];
   readonly cacheStorage = new MemoryStorage();
   readonly secureStorage = new MemoryStorage();
   readonly location = new FakeLocation();
@@ -83,6 +85,7 @@ export class FakeDevice {
         applyDirection: async () => {},
       },
       location: this.location,
+      MapView: FakeMapView,
       network: {
         subscribe: (listener) => {
           listener(this.isOnline);
@@ -96,6 +99,9 @@ export class FakeDevice {
         shareText: async (message) => {
           this.sharedTexts.push(message);
         },
+        shareVideo: async (url) => {
+          this.sharedVideoUrls.push(url);
+        },
       },
       system: {
         openSettings: async () => {
@@ -103,6 +109,7 @@ export class FakeDevice {
         },
         generateUuid: () => crypto.randomUUID(),
       },
+      VideoPlayer: FakeVideoPlayer,
     };
   }
 }

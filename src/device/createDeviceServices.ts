@@ -12,12 +12,14 @@ import { DatePicker } from './DatePicker';
 import { haptics } from './haptics';
 import { localization } from './localization';
 import { location } from './location';
+import { selectMapView } from './map/selectMapView';
 import { network } from './network';
 import { createPushReceiver } from './pushReceiver';
 import { secureStorage } from './secureStorage';
 import { createServerConnection } from './server';
 import { shareSheet } from './shareSheet';
 import { system } from './system';
+import { VideoPlayer } from './VideoPlayer';
 
 export function createDeviceServices(): AppServices {
   return {
@@ -30,11 +32,13 @@ export function createDeviceServices(): AppServices {
     haptics,
     localization,
     location,
+    MapView: selectMapView(),
     network,
     pushReceiver: createPushReceiver(),
     secureStorage,
     server: createServerConnection(getApiUrl()),
     shareSheet,
     system,
+    VideoPlayer,
   };
 }

@@ -15,6 +15,7 @@ import type {
   ShareSheet,
   SystemActions,
 } from './interfaces';
+import type { MapViewProps, VideoPlayerProps } from './media';
 import type { PushReceiver } from './push';
 
 /** Everything outside the JavaScript runtime. An entry point passes it to `createApp`. */
@@ -29,12 +30,14 @@ export interface AppServices {
   haptics: Haptics;
   localization: Localization;
   location: LocationProvider;
+  MapView: ComponentType<MapViewProps>;
   network: NetworkMonitor;
   pushReceiver: PushReceiver;
   secureStorage: KeyValueStorage;
   server: ServerConnection;
   shareSheet: ShareSheet;
   system: SystemActions;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -67,6 +67,8 @@ export interface InAppBrowser {
 
 export interface ShareSheet {
   shareText(message: string): Promise<void>;
+  /** Shares the file itself, because a clip's URL expires. */
+  shareVideo(url: string): Promise<void>;
 }
 
 export interface CalendarEvent {

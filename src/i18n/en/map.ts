@@ -1,1 +1,1 @@
-export const map = {};
+export const map = { zoomIn: 'Zoom in', zoomOut: 'Zoom out' };
