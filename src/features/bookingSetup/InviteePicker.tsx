@@ -11,11 +11,17 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton } from '@/components/Skeleton';
 import { t } from '@/i18n';
 import { useServices } from '@/services/context';
+import { createAccountStore } from '@/stores/createAccountStore';
 import { formatFullName, formatLevel, isolateLtr, isolateName } from '@/utils/text';
 
 import { type PickedInvitee, pickPhone, pickPlayer } from './invitees';
 import { MAX_FIELD_LENGTH, PhoneInviteeForm, phoneInviteeSchema } from './PhoneInviteeForm';
 import { usePastPartners } from './usePastPartners';
+
+const EMPTY_INVITEE: PhoneInvitee = { label: '', phone: '' };
+
+/** Keeps a half-typed invitee when the sheet closes, until the form is opened again. */
+const useTypedInviteeStore = createAccountStore(EMPTY_INVITEE);
 
 type Step =
   | { name: 'sources'; contactsProblem?: 'denied' | 'failed' }
@@ -81,6 +87,11 @@ export function InviteePicker({ excludedUserIds, onPick }: InviteePickerProps): 
     else setStep({ name: 'form', invitee });
   }
 
+  function submitTypedInvitee(invitee: PhoneInvitee): void {
+    useTypedInviteeStore.setState(EMPTY_INVITEE);
+    onPick(pickPhone(invitee));
+  }
+
   async function openContacts(): Promise<void> {
     const contact = await contacts.pickContact().catch(() => ({ status: 'failed' }) as const);
     if (contact.status === 'cancelled') return;
@@ -108,7 +119,7 @@ export function InviteePicker({ excludedUserIds, onPick }: InviteePickerProps): 
           <ListRow
             icon="keypad"
             title={t('bookingSetup.picker.typeNumber')}
-            onPress={() => setStep({ name: 'form', invitee: { label: '', phone: '' } })}
+            onPress={() => setStep({ name: 'form', invitee: useTypedInviteeStore.getState() })}
           />
         </ListCard>
         <PastPartnerList excludedUserIds={excludedUserIds} onPick={onPick} />
@@ -121,7 +132,8 @@ export function InviteePicker({ excludedUserIds, onPick }: InviteePickerProps): 
         <PhoneInviteeForm
           initialInvitee={step.invitee}
           submitLabel={t('bookingSetup.picker.add')}
-          onSubmit={(invitee) => onPick(pickPhone(invitee))}
+          onEdit={(changes) => useTypedInviteeStore.setState(changes)}
+          onSubmit={submitTypedInvitee}
         />
       ) : (
         <>

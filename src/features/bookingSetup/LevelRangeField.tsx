@@ -17,6 +17,8 @@ export interface LevelRange {
   levelMax: number;
 }
 
+export const FULL_LEVEL_RANGE: LevelRange = { levelMin: MIN_LEVEL, levelMax: MAX_LEVEL };
+
 /** Returns one step to each side of the selectable level that is nearest to `level`. */
 export function getDefaultLevelRange(level: number): LevelRange {
   const nearestLevel = Math.round(level / LEVEL_STEP) * LEVEL_STEP;

@@ -33,6 +33,7 @@ interface PhoneInviteeFormProps {
   /** Why the server refused the initial number. It is shown until that number is edited. */
   phoneError?: string;
   submitLabel: string;
+  onEdit?: (changes: Partial<PhoneInvitee>) => void;
   onSubmit: (invitee: PhoneInvitee) => void;
 }
 
@@ -40,6 +41,7 @@ export function PhoneInviteeForm({
   initialInvitee,
   phoneError,
   submitLabel,
+  onEdit,
   onSubmit,
 }: PhoneInviteeFormProps): ReactElement {
   const { control, handleSubmit } = useForm({
@@ -60,7 +62,10 @@ export function PhoneInviteeForm({
             maxLength={MAX_FIELD_LENGTH}
             value={field.value}
             error={fieldState.error?.message}
-            onChangeText={field.onChange}
+            onChangeText={(label) => {
+              field.onChange(label);
+              onEdit?.({ label });
+            }}
           />
         )}
       />
@@ -77,7 +82,10 @@ export function PhoneInviteeForm({
             maxLength={MAX_FIELD_LENGTH}
             value={field.value}
             error={fieldState.error?.message ?? (fieldState.isDirty ? undefined : phoneError)}
-            onChangeText={field.onChange}
+            onChangeText={(phone) => {
+              field.onChange(phone);
+              onEdit?.({ phone });
+            }}
           />
         )}
       />

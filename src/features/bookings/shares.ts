@@ -3,7 +3,7 @@ import type { CourtSeat } from '@/components/CourtSeats';
 import type { IconName } from '@/components/Icon';
 import { t } from '@/i18n';
 import { formatMoney } from '@/utils/money';
-import { formatFirstName, isolateName } from '@/utils/text';
+import { formatFirstName, isolateName, joinNames } from '@/utils/text';
 
 const STATE_ICONS: Record<ShareState, IconName> = {
   unpaid: 'time-outline',
@@ -22,6 +22,15 @@ export function getSeatTitle({ seatState, player, label }: Occupant, userId: str
   if (seatState === 'open') return t('common.openSeat');
   if (player) return player.id === userId ? t('common.you') : formatFirstName(player);
   return label ? isolateName(label) : t('common.invitedPlayer');
+}
+
+/** Returns "With Omer, Dana and Eli". */
+export function describeOtherPlayers(booking: Booking, userId: string): string {
+  const names = booking.shares
+    .filter((share) => (share.player ?? share.label) && share.userId !== userId)
+    .map((share) => getSeatTitle(share, userId));
+  if (names.length === 0) return t('myBookings.noOtherPlayers');
+  return t('myBookings.withPlayers', { names: joinNames(names) });
 }
 
 /** Returns null for an open seat. */

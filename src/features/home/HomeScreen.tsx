@@ -1,34 +1,71 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { listBookingsOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { ListCard } from '@/components/Card';
 import { Header } from '@/components/Header';
+import { Row } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { ListSkeleton } from '@/components/Skeleton';
-import { BookingRow } from '@/features/myBookings/BookingRow';
+import { ListSkeleton, Skeleton } from '@/components/Skeleton';
+import { Radius } from '@/constants/theme';
+import { useBookingList } from '@/features/myBookings/useBookingList';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
+import { BookAgainSection } from '@/features/rebooking/BookAgainSection';
+import { useServerTime } from '@/hooks/useServerTime';
+import { getEndTime } from '@/utils/time';
+
+import { ComingUpSection } from './ComingUpSection';
+import { HomeQuickActions } from './HomeQuickActions';
+import { NextGameHero } from './NextGameHero';
+import { NoGamesCard } from './NoGamesCard';
+import { UnpaidShareBanners } from './UnpaidShareBanners';
+
+const VISIBLE_GAME_COUNT = 3;
+
+function HomeSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={168} radius={Radius.lg} />
+      <Row justify="space-around">
+        {Array.from({ length: 4 }, (_, index) => (
+          <Skeleton key={index} height={50} width={50} />
+        ))}
+      </Row>
+      <Skeleton height={20} width={110} />
+      <ListSkeleton rowCount={2} />
+    </>
+  );
+}
 
 export function HomeScreen(): ReactElement {
-  const query = useQuery(listBookingsOptions({ query: { scope: 'upcoming', limit: 3 } }));
+  const queryClient = useQueryClient();
+  const now = useServerTime();
+  const upcomingQuery = useBookingList('upcoming');
+  const lastGame = useBookingList('past').data?.find(({ state }) => state === 'played');
+  const unpaidQuery = useQuery(listBookingsOptions({ query: { scope: 'unpaid' } }));
   return (
     <Screen
       header={<Header title={<Logo />} start={null} end={<NotificationBell />} />}
-      updatedAt={query.dataUpdatedAt}
+      updatedAt={upcomingQuery.dataUpdatedAt}
     >
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={3} />}>
-        {({ items }) => (
-          <ScrollContent onRefresh={query.refetch}>
-            <ListCard>
-              {items.map((booking) => (
-                <BookingRow key={booking.id} booking={booking} />
-              ))}
-            </ListCard>
-          </ScrollContent>
-        )}
+      <QueryState query={upcomingQuery} skeleton={<HomeSkeleton />}>
+        {(bookings) => {
+          // A cached list can hold games that have ended since it was fetched.
+          const [nextGame, ...laterGames] = bookings
+            .filter(({ slot }) => getEndTime(slot) > now)
+            .slice(0, VISIBLE_GAME_COUNT);
+          return (
+            <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+              {nextGame ? <NextGameHero booking={nextGame} now={now} /> : <NoGamesCard />}
+              <UnpaidShareBanners bookings={unpaidQuery.data?.items ?? []} now={now} />
+              <HomeQuickActions />
+              <ComingUpSection bookings={laterGames} />
+              {lastGame && <BookAgainSection booking={lastGame} />}
+            </ScrollContent>
+          );
+        }}
       </QueryState>
     </Screen>
   );

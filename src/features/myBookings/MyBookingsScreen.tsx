@@ -1,64 +1,85 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { listBookingsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagination';
+import type { Booking } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { FooterBar } from '@/components/FooterBar';
 import { Header } from '@/components/Header';
 import { ItemList } from '@/components/ItemList';
+import { Column } from '@/components/Layout';
 import { QueryState } from '@/components/QueryState';
 import { Screen, Toolbar } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { ListSkeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import { openTab } from '@/utils/navigation';
+import { formatDate } from '@/utils/time';
 
 import { BookingRow } from './BookingRow';
+import { LIST_SCOPES, type ListScope, useBookingList } from './useBookingList';
+import { useNoUpcomingTitle } from './useNoUpcomingTitle';
 
-const SCOPES = ['upcoming', 'past'] as const;
-
-export function MyBookingsScreen(): ReactElement {
-  const [scope, setScope] = useState<(typeof SCOPES)[number]>('upcoming');
-  const query = useInfiniteQuery({
-    ...listBookingsInfiniteOptions({ query: { scope } }),
-    ...CURSOR_PAGINATION,
-  });
-  const emptyState =
-    scope === 'upcoming' ? (
-      <EmptyState
-        icon="calendar"
-        title={t('myBookings.emptyTitle')}
-        message={t('myBookings.emptyMessage')}
-      />
-    ) : (
+function NoBookings({ scope }: { scope: ListScope }): ReactElement {
+  const title = useNoUpcomingTitle();
+  if (scope === 'past') {
+    return (
       <EmptyState
         icon="time"
         title={t('myBookings.noPastTitle')}
         message={t('myBookings.noPastMessage')}
       />
     );
+  }
+  if (!title) return <ListSkeleton />;
+  return <EmptyState icon="calendar" title={title} message={t('myBookings.emptyMessage')} />;
+}
+
+function BookingItem({
+  booking,
+  previous,
+}: {
+  booking: Booking;
+  previous?: Booking;
+}): ReactElement {
+  const month = formatDate(booking.slot.start, 'monthYear');
+  const isFirstOfMonth = !previous || formatDate(previous.slot.start, 'monthYear') !== month;
+  return (
+    <Column gap="sm">
+      {isFirstOfMonth && (
+        <Text role="heading" variant="label" color="textMuted">
+          {month}
+        </Text>
+      )}
+      <ListCard>
+        <BookingRow booking={booking} />
+      </ListCard>
+    </Column>
+  );
+}
+
+export function MyBookingsScreen(): ReactElement {
+  const [scope, setScope] = useState<ListScope>('upcoming');
+  const query = useBookingList(scope);
   return (
     <Screen header={<Header title={t('myBookings.title')} />} updatedAt={query.dataUpdatedAt}>
       <Toolbar>
         <SegmentedControl
-          options={SCOPES.map((value) => ({ value, label: t(`myBookings.scope.${value}`) }))}
+          options={LIST_SCOPES.map((value) => ({ value, label: t(`myBookings.scope.${value}`) }))}
           value={scope}
           onChange={setScope}
         />
       </Toolbar>
       <QueryState query={query} skeleton={<ListSkeleton />}>
-        {(data) => (
+        {(bookings) => (
           <ItemList
+            key={scope}
             query={query}
-            data={flattenPages(data)}
-            ListEmptyComponent={emptyState}
-            renderItem={({ item }) => (
-              <ListCard>
-                <BookingRow booking={item} />
-              </ListCard>
+            data={bookings}
+            ListEmptyComponent={<NoBookings scope={scope} />}
+            renderItem={({ item, index }) => (
+              <BookingItem booking={item} previous={bookings[index - 1]} />
             )}
           />
         )}

@@ -5,7 +5,7 @@ export const bookingSetup = {
   getsInvite: 'Gets an invite',
   addPlayer: 'Add a player',
   checkNumber: 'Check number',
-  fixNumber: 'Fix',
+  openSeatHint: 'Tap an open seat to invite a friend, or share the game’s link after you book.',
   invitePlayer: 'Invite {{name}}',
   removeInvitee: 'Remove from the game',
   inviteeHint: 'We send the invitation as soon as you confirm the booking.',
@@ -33,7 +33,7 @@ export const bookingSetup = {
   outcomeUnknown: 'We couldn’t confirm your booking',
   outcomeUnknownHint: 'It may have gone through. Try again: you won’t be booked twice.',
   pickAnotherTime: 'Pick another time',
-  slotUnavailableHint: 'Nothing was booked or charged.',
+  slotUnavailableHint: 'Other times or courts may still be free.',
   picker: {
     fromContacts: 'Choose from contacts',
     contactsPrivacy: 'Only the contact you choose is shared with Reva',

@@ -1,1 +1,18 @@
-export const home = {};
+export const home = {
+  nextGame: 'Your next game',
+  startsIn: 'in {{duration}}',
+  inProgress: 'On court now',
+  yourShare: 'Your share: {{amount}}',
+  yourTopUp: 'Your top-up: {{amount}}',
+  gameOnWeekday: '{{weekday}}’s game',
+  gameOnDate: 'Game on {{date}}',
+  payBy: 'pay by {{deadline}}',
+  coveredForYou: 'covered for you',
+  pay: 'Pay',
+  book: 'Book',
+  openGames: 'Open games',
+  events: 'Events',
+  myMoves: 'My moves',
+  comingUp: 'Coming up',
+  myBookingsHint: 'All your games, classes and events',
+};

@@ -1,1 +1,31 @@
-export const invitation = {};
+export const invitation = {
+  title: '{{name}} invited you to play',
+  ownTitle: 'Your game',
+  yourShare: 'Your share',
+  payBy: 'Pay by {{deadline}} to keep the court.',
+  courtSecured: 'The court is confirmed. What you pay goes back to whoever covered your seat.',
+  acceptAndPay: 'Accept & pay {{amount}}',
+  accept: 'Accept',
+  decline: 'Decline',
+  declineTitle: 'Can’t make it?',
+  declineMessage: 'We’ll tell the organiser, and your seat opens for someone else.',
+  confirmDecline: 'Decline the invitation',
+  keepInvitation: 'Keep my seat',
+  declined: 'Invitation declined',
+  viewGame: 'View the game',
+  findGame: 'Find an open game',
+  missingTitle: 'This invitation is no longer available',
+  missingMessage:
+    'It was withdrawn, or it was meant for someone else. Ask the organiser for a new link.',
+  outcome: {
+    own: {
+      title: 'This is your own invitation link',
+      message: 'Friends who open it can take a seat and pay their share.',
+    },
+    accepted: { title: 'You’re in', message: 'You already have a seat in this game.' },
+    full: { title: 'Game is full', message: 'Every seat is taken. You were not charged.' },
+    cancelled: { title: 'This game was cancelled', message: 'There is nothing to pay.' },
+    expired: { title: 'The court was released', message: 'Not every share was paid in time.' },
+    started: { title: 'It’s too late to join', message: 'This game’s start time has passed.' },
+  },
+};

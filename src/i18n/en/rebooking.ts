@@ -1,7 +1,6 @@
 export const rebooking = {
   bookAgain: 'Book again',
   playAgain: 'Play again',
-  weeklyTime: '{{weekday}}, {{time}}',
   timeTaken: 'That time is taken',
   nearestTimes: '{{club}} has no free court for {{time}}. These are the nearest free times.',
   noNearbyTimes: '{{club}} has no free court for {{time}}, or close to it.',

@@ -8,7 +8,7 @@ export const bookingSetup: Translation<typeof english> = {
   getsInvite: 'תישלח הזמנה',
   addPlayer: 'הוספה למשחק',
   checkNumber: 'מספר שגוי',
-  fixNumber: 'תיקון',
+  openSeatHint: 'אפשר ללחוץ על מקום פנוי כדי להזמין חברים, או לשתף קישור אחרי ההזמנה.',
   invitePlayer: 'להזמין את {{name}}',
   removeInvitee: 'הסרה מהמשחק',
   inviteeHint: 'ההזמנה למשחק תישלח מיד אחרי האישור שלך.',
@@ -36,7 +36,7 @@ export const bookingSetup: Translation<typeof english> = {
   outcomeUnknown: 'לא הצלחנו לאשר את ההזמנה',
   outcomeUnknownHint: 'ייתכן שהיא נקלטה. אפשר לנסות שוב, והיא לא תירשם פעמיים.',
   pickAnotherTime: 'בחירת שעה אחרת',
-  slotUnavailableHint: 'לא בוצעו הזמנה או חיוב.',
+  slotUnavailableHint: 'ייתכן ששעות או מגרשים אחרים עדיין פנויים.',
   picker: {
     fromContacts: 'בחירה מאנשי הקשר',
     contactsPrivacy: 'רק איש הקשר שבחרת נשלח לרבע',

@@ -9,6 +9,7 @@ export const myBookings: Translation<typeof english> = {
   paidCount: '{{paid}} מתוך {{total}} שילמו',
   invited: 'הוזמנת',
   emptyTitle: 'מזמינים מגרש ראשון',
+  noUpcomingTitle: 'אין משחקים בקרוב',
   emptyMessage: 'בוחרים מועדון ושעה, מזמינים חברים ומשלמים רק את החלק שלכם.',
   noPastTitle: 'עוד אין משחקים קודמים',
   noPastMessage: 'המשחקים שלך יופיעו כאן אחרי שיסתיימו.',

@@ -4,7 +4,6 @@ import type { Translation } from '../translation';
 export const rebooking: Translation<typeof english> = {
   bookAgain: 'להזמין שוב',
   playAgain: 'משחקים שוב',
-  weeklyTime: '{{weekday}}, {{time}}',
   timeTaken: 'השעה הזו תפוסה',
   nearestTimes: 'אין מגרש פנוי ב{{club}} במועד הקבוע ({{time}}). אלה השעות הפנויות הקרובות.',
   noNearbyTimes: 'אין מגרש פנוי ב{{club}} במועד הקבוע ({{time}}) או בסמוך לו.',
