@@ -22,16 +22,22 @@ from reva.users.models import User
 from reva.users.players import build_block_condition, is_blocked
 from reva.users.service import lock_user, require_complete_profile
 
+INVITATION_TOKEN_PATTERN = r"^[A-Za-z0-9_-]{1,64}$"
 INVITATION_NOT_FOUND = "The invitation does not exist or was withdrawn"
 
 
-async def get_invited_booking_id(session: AsyncSession, token: str) -> UUID:
+async def find_invited_booking_id(session: AsyncSession, token: str) -> UUID | None:
     booking_id: UUID | None = await session.scalar(
         union_all(
             select(Booking.id).where(Booking.invitation_token == token),
             select(Share.booking_id).where(Share.invitation_token == token, IS_CURRENT_SEAT),
         )
     )
+    return booking_id
+
+
+async def get_invited_booking_id(session: AsyncSession, token: str) -> UUID:
+    booking_id = await find_invited_booking_id(session, token)
     if booking_id is None:
         raise NotFoundError(INVITATION_NOT_FOUND)
     return booking_id

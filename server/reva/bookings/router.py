@@ -13,7 +13,7 @@ from reva.users.sessions import Caller
 
 router = APIRouter(tags=["bookings"])
 
-InvitationToken = Annotated[str, Path(max_length=64, pattern=r"^[A-Za-z0-9_-]+$")]
+InvitationToken = Annotated[str, Path(pattern=invitations.INVITATION_TOKEN_PATTERN)]
 
 
 @router.get("/slots/{id}/quote")
