@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Text, bindparam, case, cast, func, select
+from sqlalchemy import Text, and_, bindparam, case, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.availability.models import CourtReservation
@@ -12,14 +12,13 @@ from reva.clubs.models import Court, Slot
 from reva.core.clock import get_day_bounds
 from reva.core.sql_json import aggregate_json_array, build_json_object, format_json_instant
 
+IS_SLOT_RESERVATION = and_(
+    CourtReservation.court_id == Slot.court_id,
+    CourtReservation.time_range.overlaps(func.tstzrange(Slot.start, Slot.end)),
+)
 # NULL if no reservation overlaps the slot.
 IS_OVERLAP_CONFIRMED = (
-    select(func.bool_or(CourtReservation.is_confirmed))
-    .where(
-        CourtReservation.court_id == Slot.court_id,
-        CourtReservation.time_range.overlaps(func.tstzrange(Slot.start, Slot.end)),
-    )
-    .scalar_subquery()
+    select(func.bool_or(CourtReservation.is_confirmed)).where(IS_SLOT_RESERVATION).scalar_subquery()
 )
 SLOT_STATE = case(
     (Slot.is_taken_at_club, SlotState.BOOKED.value),

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -28,6 +28,8 @@ class Club(Entity):
     cancellation_tiers: Mapped[list[dict[str, int]] | None] = mapped_column(
         JSONB(none_as_null=True)
     )
+    # Takes a new, higher value whenever the club or its courts change.
+    revision: Mapped[int] = mapped_column(BigInteger, Identity())
 
 
 class Court(Entity):

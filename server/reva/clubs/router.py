@@ -1,20 +1,26 @@
 from uuid import UUID
 
-from fastapi import APIRouter, WebSocket
+from fastapi import APIRouter, Request, Response, WebSocket
 
 from reva.clubs import schemas, service
 from reva.core.pagination import Page
+from reva.core.response_cache import ResponseCache
 from reva.live.sockets import serve_topic
 from reva.runtime import Session
 from reva.users.sessions import Caller
 
 router = APIRouter(tags=["clubs"])
 
+club_list_cache = ResponseCache(max_bytes=2 * 1024 * 1024)
 
-@router.get("/clubs")
-async def list_clubs(_: Caller, session: Session) -> Page[schemas.Club]:
+
+@router.get("/clubs", response_model=Page[schemas.Club])
+async def list_clubs(request: Request, _: Caller, session: Session) -> Response:
     """Return every club in one page. The app sorts them by distance."""
-    return Page(items=await service.list_clubs(session))
+    version = str(await service.get_catalogue_version(session))
+    return await club_list_cache.build_response(
+        request, version, lambda: service.render_club_list(session)
+    )
 
 
 @router.get("/clubs/{id}")

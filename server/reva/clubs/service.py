@@ -1,13 +1,15 @@
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.clubs import schemas
 from reva.clubs.models import Club, Court
 from reva.core.errors import NotFoundError
 from reva.core.localization import LocalizedText, format_date_time
+from reva.core.pagination import Page
 from reva.core.sql_json import aggregate_json_array, build_json_object
 
 SUMMARY_FIELDS = {
@@ -37,17 +39,30 @@ CLUB_JSON = build_json_object(
     .where(IS_ACTIVE_CLUB_COURT)
     .scalar_subquery(),
 )
+SELECT_CATALOGUE_VERSION = select(func.coalesce(func.sum(Club.revision), 0))
 
 
 def get_club_topic(club_id: UUID) -> str:
     return f"clubs/{club_id}"
 
 
-async def list_clubs(session: AsyncSession) -> list[schemas.Club]:
+async def get_catalogue_version(session: AsyncSession) -> int:
+    """Return a number that increases with every change to the club list."""
+    return int((await session.scalars(SELECT_CATALOGUE_VERSION)).one())
+
+
+async def increment_club_revisions(session: AsyncSession, club_ids: Collection[UUID]) -> None:
+    await session.execute(
+        update(Club).where(Club.id.in_(club_ids)).values(revision=text("DEFAULT"))
+    )
+
+
+async def render_club_list(session: AsyncSession) -> bytes:
+    """Return the JSON of a page that holds every club with an active court."""
     documents = await session.scalars(
         select(CLUB_JSON).where(exists().where(IS_ACTIVE_CLUB_COURT)).order_by(Club.name)
     )
-    return [schemas.Club.model_validate(document) for document in documents]
+    return Page[schemas.Club](items=list(documents)).model_dump_json().encode()
 
 
 async def get_club(session: AsyncSession, club_id: UUID) -> schemas.Club:

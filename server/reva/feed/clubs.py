@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.clubs.models import Club, Court, Slot
 from reva.clubs.rules import TIERS_ADAPTER
+from reva.clubs.service import increment_club_revisions
 from reva.feed.bulk import build_bulk_insert, upsert_rows
 from reva.feed.items import FeedItem, derive_club_id, derive_court_id
 from reva.feed.schemas import FacilityUseData, SlotData
@@ -88,6 +89,7 @@ async def store_facility_items(
             court_rows += build_court_rows(source_name, item.row_id, item.data)
     await upsert_rows(session, Club, club_rows)
     await upsert_rows(session, Court, court_rows)
+    await increment_club_revisions(session, club_ids)
     return club_ids
 
 

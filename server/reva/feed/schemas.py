@@ -15,11 +15,12 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+from reva.availability.schemas import SlotDuration
 from reva.clubs.schemas import CancellationTier
 from reva.core.schemas import MAX_AMOUNT_AGOROT, StorableText, normalize_name
 
 AGOROT_PER_SHEKEL = 100
-SLOT_DURATIONS = {timedelta(minutes=minutes) for minutes in (60, 90, 120)}
+SLOT_DURATIONS = {timedelta(minutes=minutes) for minutes in SlotDuration}
 MAX_MODIFIED_DIGITS = 32
 
 Identifier = Annotated[StorableText, StringConstraints(min_length=1, max_length=500)]
