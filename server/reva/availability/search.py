@@ -13,7 +13,7 @@ from uuid import UUID
 
 from cachetools import LRUCache
 from sqlalchemy import BigInteger, Text, Uuid, any_, bindparam, cast, exists, func, select
-from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.availability.models import AvailabilityVersion, CourtReservation
@@ -58,7 +58,7 @@ IS_RESERVED = exists().where(
 )
 CHEAPEST_FREE_SLOTS = (
     select(Court.club_id, Slot.id, Slot.start, Slot.price_agorot)
-    .distinct(Court.club_id, Slot.start)
+    .ext(distinct_on(Court.club_id, Slot.start))
     .join_from(Slot, Court, IS_ACTIVE_SLOT_COURT)
     .where(
         Court.club_id == any_(bindparam("club_ids", type_=ARRAY(Uuid))),

@@ -28,6 +28,7 @@ SLOT_STATE = case(
         else_=SlotState.FREE.value,
     ),
 )
+IS_FREE_SLOT = ~Slot.is_taken_at_club & IS_OVERLAP_CONFIRMED.is_(None)
 IS_ACTIVE_SLOT_COURT = (Court.id == Slot.court_id) & Court.is_active
 SLOT_JSON = build_json_object(
     id=Slot.id,

@@ -3,8 +3,7 @@
 from sqlalchemy import BigInteger, any_, bindparam, cast, func, select
 
 from reva.availability.models import AvailabilityVersion
-from reva.availability.schemas import SlotState
-from reva.availability.slots import IS_ACTIVE_SLOT_COURT, SLOT_STATE
+from reva.availability.slots import IS_ACTIVE_SLOT_COURT, IS_FREE_SLOT
 from reva.clubs.models import Court, Slot
 from reva.slot_alerts.models import SlotAlert
 
@@ -26,7 +25,7 @@ MATCHING_SLOT_ID = (
         Slot.start < SlotAlert.window_end,
         Slot.start > bindparam("now"),
         Slot.duration_min == SlotAlert.duration_min,
-        SLOT_STATE.in_([SlotState.FREE.value]),
+        IS_FREE_SLOT,
     )
     # Ordering by the end keeps PostgreSQL off the index on start, which spans every club.
     .order_by(Slot.end, Slot.price_agorot, Court.sort_index)

@@ -96,6 +96,7 @@ def upgrade() -> None:
             postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
             nullable=True,
         ),
+        sa.Column("revision", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
     )
     op.create_table(
@@ -677,6 +678,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
     op.create_table(
+        "slot_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("club_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("court_id", sa.Uuid(), nullable=True),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("from_min", sa.Integer(), nullable=False),
+        sa.Column("to_min", sa.Integer(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("window_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("window_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("checked_version", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(["court_id"], ["courts.id"], name=op.f("fk_slot_alerts_court_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_slot_alerts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_slot_alerts")),
+    )
+    op.create_index(op.f("ix_slot_alerts_user_id"), "slot_alerts", ["user_id"], unique=False)
+    op.create_index(op.f("ix_slot_alerts_window_end"), "slot_alerts", ["window_end"], unique=False)
+    op.create_table(
         "tournament_matches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("activity_id", sa.Uuid(), nullable=False),
@@ -942,6 +962,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_booking_id_sequence_number"), table_name="messages")
     op.drop_table("messages")
     op.drop_table("tournament_matches")
+    op.drop_index(op.f("ix_slot_alerts_window_end"), table_name="slot_alerts")
+    op.drop_index(op.f("ix_slot_alerts_user_id"), table_name="slot_alerts")
+    op.drop_table("slot_alerts")
     op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
     op.drop_index(
         op.f("ix_refunds_next_attempt_at"),
