@@ -77,6 +77,8 @@ class Booking(Entity):
     __tablename__ = "bookings"
     __table_args__ = (
         UniqueConstraint("organiser_id", "idempotency_key"),
+        Index(None, "state", "hold_until"),
+        Index(None, "state", "start"),
         Index(None, "state", "end"),
         Index(None, "court_id", "start"),
         Index(None, "club_id", "change_number"),

@@ -1,4 +1,83 @@
 import type { bookingDetail as english } from '../en/bookingDetail';
 import type { Translation } from '../translation';
 
-export const bookingDetail: Translation<typeof english> = {};
+export const bookingDetail: Translation<typeof english> = {
+  title: 'המשחק שלך',
+  share: 'שיתוף המשחק',
+  calendarTitle: 'פאדל: {{club}}, {{court}}',
+  timeLeft: 'עוד {{duration}}',
+  progress: 'שולמו {{paid}} מתוך {{price}}',
+  details: 'פירוט',
+  payShare: 'תשלום החלק שלי · {{amount}}',
+  payTopUp: 'תשלום ההפרש · {{amount}}',
+  hold: { title: 'המגרש שמור עד {{deadline}}', message: 'ההזמנה תאושר כשכולם ישלמו' },
+  claim: {
+    title: 'המקום שלך שמור עד {{deadline}}',
+    message: 'בלי תשלום עד אז, הוא יתפנה שוב',
+  },
+  confirmed: {
+    title: 'המגרש שלכם',
+    startsIn: 'שולם במלואו · מתחילים בעוד {{duration}}',
+    endsAt: 'משחקים עכשיו · עד {{time}}',
+  },
+  covered: {
+    title: 'החלק שלך כוסה',
+    message: 'המגרש כבר שולם. התשלום שלך יועבר למי שכיסו אותך.',
+  },
+  covering: 'כיסית {{amount}} עבור אחרים',
+  closed: {
+    cancelled: 'ההזמנה בוטלה',
+    byClub: 'המועדון ביטל את ההזמנה',
+    expired: 'שמירת המגרש הסתיימה לפני שכולם שילמו',
+    refunded: 'כל תשלום חוזר במלואו לכרטיס שחויב.',
+    retained: 'לפי מדיניות הביטול, {{amount}} נשארו אצל המועדון.',
+    notCharged: 'אין מה לשלם.',
+  },
+  noSeat: {
+    title: 'אין לך מקום במשחק הזה',
+    message: 'אם היה לך מקום, כל סכום ששילמת חוזר לכרטיס.',
+    action: 'חיפוש משחק',
+  },
+  replay: {
+    title: 'קטעי וידאו',
+    upcoming: 'יהיו מוכנים אחרי המשחק',
+    played: 'המהלכים שלך מהמשחק הזה',
+  },
+  cover: {
+    action: 'כיסוי היתרה · {{amount}}',
+    repayment: 'כל חלק יוחזר לך ברגע שישולם.',
+    title: 'לכסות את היתרה?',
+    message: 'תשלום של {{amount}} עכשיו מאשר את המגרש מיד.',
+    risk: 'חלק שלא ישולם יישאר על חשבונך',
+    repaymentPeriod: 'כל חלק יוחזר לך ברגע שישולם, עד 30 יום אחרי המשחק.',
+    confirm: 'המשך לתשלום {{amount}}',
+  },
+  invitation: {
+    accept: 'אישור ותשלום {{amount}}',
+    decline: 'דחייה',
+    declineTitle: 'לדחות את ההזמנה?',
+    declineMessage: 'המקום שלך יתפנה, ונעדכן את מי שהזמינו אותך.',
+    declined: 'ההזמנה נדחתה',
+  },
+  breakdown: {
+    title: 'חיובים והחזרים',
+    price: 'מחיר המגרש',
+    paid: 'שולם, בניכוי החזרים',
+    remaining: 'נותר לתשלום',
+    share: 'חלק של {{amount}}',
+    departed: 'כבר לא במשחק',
+    charge: 'חיוב',
+    cover: 'כיסוי היתרה',
+    refund: { pending: 'ההחזר בדרך', succeeded: 'הוחזר', failed: 'ההחזר נכשל ועדיין מגיע' },
+    reason: {
+      hold_expired: 'שמירת המגרש הסתיימה',
+      cancelled: 'ההזמנה בוטלה',
+      cancelled_by_club: 'ביטול של המועדון',
+      player_removed: 'הסרה מהמשחק',
+      player_left: 'עזיבת המשחק',
+      players_added: 'נוספו שחקנים',
+      cover_repaid: 'חלק שכוסה שולם',
+      not_owed: 'תשלום עודף',
+    },
+  },
+};

@@ -610,6 +610,10 @@ def upgrade() -> None:
         postgresql_where=sa.text("visibility = 'open'"),
     )
     op.create_index(op.f("ix_bookings_state_end"), "bookings", ["state", "end"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_state_hold_until"), "bookings", ["state", "hold_until"], unique=False
+    )
+    op.create_index(op.f("ix_bookings_state_start"), "bookings", ["state", "start"], unique=False)
     op.create_table(
         "court_reservations",
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -973,6 +977,8 @@ def downgrade() -> None:
     )
     op.drop_table("refunds")
     op.drop_table("court_reservations")
+    op.drop_index(op.f("ix_bookings_state_start"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_state_hold_until"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_state_end"), table_name="bookings")
     op.drop_index(
         "ix_bookings_open_start",

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { Booking, Share } from '@/api/generated';
+import { type CourtSeat, CourtSeats } from '@/components/CourtSeats';
+import { isUpcoming } from '@/features/bookingChanges/seats';
+import type { OpenStep } from '@/features/bookingChanges/steps';
+import { buildCourtSeat } from '@/features/bookings/shares';
+import { useServerTime } from '@/hooks/useServerTime';
+import { t } from '@/i18n';
+import { useUserId } from '@/stores/session';
+
+/** A tap on a seat manages it, for the organiser, or else opens its player's profile. */
+export function BookingCourt({
+  booking,
+  onOpenStep,
+}: {
+  booking: Booking;
+  onOpenStep: OpenStep;
+}): ReactElement {
+  const userId = useUserId();
+  const canManage = isUpcoming(booking, useServerTime()) && booking.organiserId === userId;
+
+  function buildSeat(share: Share): CourtSeat {
+    const seat = buildCourtSeat(share, userId);
+    const { player } = share;
+    if (seat.isOwn) return seat;
+    if (canManage && share.seatState === 'open') {
+      return {
+        ...seat,
+        status: t('bookingChanges.pickAddition.title'),
+        onPress: () => onOpenStep({ type: 'pickAddition', earlierPicks: [] }),
+      };
+    }
+    if (canManage) return { ...seat, onPress: () => onOpenStep({ type: 'seat', share }) };
+    if (!player?.displayName) return seat;
+    return { ...seat, onPress: () => router.push(`/players/${player.id}`) };
+  }
+
+  return <CourtSeats seats={booking.shares.map(buildSeat)} />;
+}

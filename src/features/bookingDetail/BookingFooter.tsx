@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { Booking } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { FooterBar } from '@/components/FooterBar';
+import { isUpcoming } from '@/features/bookingChanges/seats';
+import { findOwnShare } from '@/features/bookings/shares';
+import { BookAgainButton } from '@/features/rebooking/BookAgainButton';
+import { useServerTime } from '@/hooks/useServerTime';
+import { t } from '@/i18n';
+import { useUserId } from '@/stores/session';
+import { formatMoney } from '@/utils/money';
+
+import { CoverButton } from './CoverButton';
+import { InviteeFooter } from './InviteeFooter';
+
+/** The user's next action, if the booking has one. */
+export function BookingFooter({ booking }: { booking: Booking }): ReactElement | null {
+  const userId = useUserId();
+  const now = useServerTime();
+  const ownShare = findOwnShare(booking, userId);
+  if (!ownShare) return null;
+  const { invitationToken, dueAgorot, paidAgorot } = ownShare;
+  const canCover = booking.organiserId === userId && booking.remainingAgorot > dueAgorot;
+
+  if (invitationToken && isUpcoming(booking, now)) {
+    return <InviteeFooter bookingId={booking.id} token={invitationToken} dueAgorot={dueAgorot} />;
+  }
+  if (dueAgorot > 0) {
+    const labelKey = paidAgorot > 0 ? 'bookingDetail.payTopUp' : 'bookingDetail.payShare';
+    return (
+      <FooterBar>
+        <Button
+          label={t(labelKey, { amount: formatMoney(dueAgorot) })}
+          requiresNetwork
+          onPress={() => router.push(`/bookings/${booking.id}/pay`)}
+        />
+        {canCover && <CoverButton booking={booking} variant="secondary" isSmall />}
+      </FooterBar>
+    );
+  }
+  if (canCover) {
+    return (
+      <FooterBar caption={t('bookingDetail.cover.repayment')}>
+        <CoverButton booking={booking} />
+      </FooterBar>
+    );
+  }
+  if (isUpcoming(booking, now)) return null;
+  return (
+    <FooterBar>
+      <BookAgainButton booking={booking} />
+    </FooterBar>
+  );
+}

@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Booking } from '@/api/generated';
+import { Column, Row } from '@/components/Layout';
+import { ScrollContent } from '@/components/ScrollContent';
+import { Text } from '@/components/Text';
+import { ChangeSheet } from '@/features/bookingChanges/ChangeSheet';
+import type { ChangeStep } from '@/features/bookingChanges/steps';
+import { BookingStatePill } from '@/features/bookings/BookingStatePill';
+import { getLocalized } from '@/i18n';
+import { joinDetails } from '@/utils/text';
+import { formatDayTime, formatMinutes } from '@/utils/time';
+
+import { BookingActions } from './BookingActions';
+import { BookingCourt } from './BookingCourt';
+import { BookingFooter } from './BookingFooter';
+import { BookingMenu } from './BookingMenu';
+import { PaidProgress } from './PaidProgress';
+import { StateNotice } from './StateNotice';
+
+function BookingHeading({ booking }: { booking: Booking }): ReactElement {
+  const { slot, club, court } = booking;
+  return (
+    <Row>
+      <Column isFlexible>
+        <Text role="heading" variant="title">
+          {formatDayTime(slot.start)}
+        </Text>
+        <Text variant="detail" color="textMuted">
+          {joinDetails(
+            getLocalized(club, 'name'),
+            getLocalized(court, 'name'),
+            formatMinutes(slot.durationMin),
+          )}
+        </Text>
+      </Column>
+      <BookingStatePill state={booking.state} />
+    </Row>
+  );
+}
+
+interface BookingOverviewProps {
+  booking: Booking;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function BookingOverview({ booking, onRefresh }: BookingOverviewProps): ReactElement {
+  const [step, setStep] = useState<ChangeStep | null>(null);
+  return (
+    <>
+      <ScrollContent onRefresh={onRefresh}>
+        <BookingHeading booking={booking} />
+        <StateNotice booking={booking} />
+        <BookingCourt booking={booking} onOpenStep={setStep} />
+        <PaidProgress booking={booking} />
+        <BookingActions booking={booking} onOpenStep={setStep} />
+        <BookingMenu booking={booking} onOpenStep={setStep} />
+      </ScrollContent>
+      <BookingFooter booking={booking} />
+      {step && (
+        <ChangeSheet
+          booking={booking}
+          step={step}
+          onOpenStep={setStep}
+          onClose={() => setStep(null)}
+        />
+      )}
+    </>
+  );
+}
