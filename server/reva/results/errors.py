@@ -6,6 +6,11 @@ class GameNotStartedError(ConflictError):
     message = "A result can be submitted from the booking's start time on"
 
 
+class NotMatchPlayerError(ConflictError):
+    code = "not_match_player"
+    message = "Only a player of the tournament match may submit its result"
+
+
 class ResultExistsError(ConflictError):
     code = "result_exists"
     message = "The game already has a result that is not disputed"

@@ -57,7 +57,7 @@ class Result(Entity):
     )
 
     booking_id: Mapped[UUID | None] = mapped_column(ForeignKey("bookings.id"))
-    match_id: Mapped[UUID | None]
+    match_id: Mapped[UUID | None] = mapped_column(ForeignKey("tournament_matches.id"))
     club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"))
     played_at: Mapped[datetime]
     sets: Mapped[list[dict[str, int | None]]] = mapped_column(JSONB)

@@ -16,6 +16,7 @@ from reva.core.sql_json import aggregate_json_array, build_json_object, format_j
 from reva.results import schemas
 from reva.results.models import Result, ResultPlayer, ResultState, Team
 from reva.results.schemas import ResultScope
+from reva.tournaments.models import TournamentMatch
 from reva.users.models import User
 
 
@@ -53,6 +54,9 @@ RESULT_JSON = build_json_object(
     id=Result.id,
     booking_id=Result.booking_id,
     match_id=Result.match_id,
+    activity_id=select(TournamentMatch.activity_id)
+    .where(TournamentMatch.id == Result.match_id)
+    .scalar_subquery(),
     club_name=Club.name,
     club_name_he=Club.name_he,
     played_at=Result.played_at,

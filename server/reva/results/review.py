@@ -12,6 +12,7 @@ from reva.results.models import Result, ResultPlayer, ResultState
 from reva.results.notifications import notify_result_state
 from reva.results.queries import read_result
 from reva.results.rules import compute_level
+from reva.tournaments.matches import lock_match, withdraw_match_score
 from reva.users.service import lock_user
 
 
@@ -56,6 +57,8 @@ async def dispute_result(
     if result.state == ResultState.CONFIRMED:
         raise ResultConfirmedError
     if result.state == ResultState.SUBMITTED:
+        if result.match_id:
+            withdraw_match_score(await lock_match(session, result.match_id))
         await resolve_result(session, result, ResultState.DISPUTED, user_id, now)
 
 

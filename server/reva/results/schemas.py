@@ -76,6 +76,7 @@ class Result(Schema):
     id: UUID
     booking_id: UUID | None
     match_id: UUID | None
+    activity_id: UUID | None = Field(description="The tournament of matchId.")
     club_name: str
     club_name_he: str
     played_at: datetime

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, select
@@ -8,12 +8,13 @@ from reva.bookings.errors import NotOrganiserError
 from reva.bookings.lifecycle import lock_booking, require_not_closed
 from reva.bookings.queries import require_booking_access
 from reva.core.errors import InvalidFieldsError
-from reva.results.errors import GameNotStartedError, ResultExistsError
+from reva.results.errors import GameNotStartedError, NotMatchPlayerError, ResultExistsError
 from reva.results.models import Result, ResultPlayer, ResultState, Team
 from reva.results.notifications import notify_result_state
 from reva.results.queries import IS_CURRENT_RESULT
 from reva.results.rules import REVIEW_PERIOD
 from reva.results.schemas import ResultRequest
+from reva.tournaments.matches import lock_match, record_match_score
 
 
 async def submit_result(
@@ -29,6 +30,8 @@ async def submit_result(
     )
     if request.booking_id:
         await attach_to_booking(session, result, request.booking_id, request, now)
+    elif request.match_id:
+        await attach_to_match(session, result, request.match_id, request, now)
     result.players = [
         *build_team(result, Team.A, request.team_a),
         *build_team(result, Team.B, request.team_b),
@@ -58,6 +61,32 @@ async def attach_to_booking(
     result.booking_id = booking_id
     result.club_id = booking.club_id
     result.played_at = booking.start
+
+
+async def attach_to_match(
+    session: AsyncSession, result: Result, match_id: UUID, request: ResultRequest, now: datetime
+) -> None:
+    """Also advance the winner. The request may list the match's two pairs in either order."""
+    context = await lock_match(session, match_id)
+    if result.submitted_by not in (*context.team_a, *context.team_b):
+        raise NotMatchPlayerError
+    pairs = [set(context.team_a), set(context.team_b)]
+    if set(request.team_a) not in pairs or set(request.team_b) not in pairs:
+        raise InvalidFieldsError({"teamA": "teamA and teamB must be the match's two pairs"})
+    await replace_disputed_result(session, Result.match_id == match_id, result.id)
+    is_swapped = set(request.team_a) != pairs[0]
+    await record_match_score(
+        session,
+        context,
+        result.id,
+        [(item.b, item.a) if is_swapped else (item.a, item.b) for item in request.sets],
+        now,
+        has_team_a_won=request.winner == (Team.B if is_swapped else Team.A),
+    )
+    result.match_id = match_id
+    result.club_id = context.activity.club_id
+    # A match has no start time of its own. The offset keeps the rounds in order.
+    result.played_at = context.activity.start + timedelta(seconds=context.match.round_index)
 
 
 async def replace_disputed_result(
