@@ -4,8 +4,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from reva.bookings.events import get_booking_topic
+from reva.bookings.schemas import BookingUpdatedEvent
 from reva.clubs.service import describe_club_time
 from reva.core.localization import LocalizedText, isolate_ltr, isolate_name
+from reva.live.events import publish_event
 from reva.notifications.models import NotificationKind
 from reva.notifications.service import NotificationContent, notify_users
 from reva.results.models import Result, ResultState
@@ -54,3 +57,6 @@ async def notify_result_state(
         f"/results/{result.id}",
     )
     await notify_users(session, user_ids, content, now)
+    if result.booking_id:
+        event = BookingUpdatedEvent(booking_id=result.booking_id)
+        await publish_event(session, get_booking_topic(result.booking_id), event)

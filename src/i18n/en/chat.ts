@@ -1,3 +1,21 @@
 export const chat = {
-  errors: {},
+  title: 'Game chat',
+  action: 'Chat',
+  actionWithUnread_one: 'Chat, 1 unread message',
+  actionWithUnread_other: 'Chat, {{count}} unread messages',
+  emptyTitle: 'No messages yet',
+  emptyMessage: 'Agree on teams, rides and who brings the balls. Only this game’s players see it.',
+  message: 'Message',
+  send: 'Send',
+  sending: 'Sending…',
+  notSent: 'Not sent',
+  tooLong: 'A message can have up to {{limit}} characters. This one has {{length}}.',
+  tooFast: 'You can send up to 20 messages a minute. Please try again shortly.',
+  moderate: 'Report or block {{name}}',
+  loadEarlier: 'Load earlier messages',
+  unavailableTitle: 'This chat is for the game’s players',
+  noAccess: 'You’re not in this game any more.',
+  errors: {
+    chat_requires_acceptance: 'Accept the invitation to join the chat.',
+  },
 };

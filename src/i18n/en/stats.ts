@@ -1,1 +1,26 @@
-export const stats = {};
+export const stats = {
+  editProfile: 'Edit profile',
+  gamesPlayed: 'Games',
+  winRate: 'Win rate',
+  winStreak: 'Win streak',
+  level: 'Level',
+  levelTrend: 'Level trend',
+  changeInPeriod: '{{change}} in {{period}}',
+  noChange: 'Holding steady',
+  months_one: '1 month',
+  months_other: '{{count}} months',
+  noTrend: 'Your progress appears here after your first confirmed result.',
+  findGame: 'Find a game',
+  frequentPartners: 'Frequent partners',
+  partnerLabel_one: '{{name}}, 1 game together',
+  partnerLabel_other: '{{name}}, {{count}} games together',
+  recentResults: 'Recent results',
+  menu: {
+    bookings: 'My bookings',
+    results: 'All results',
+    moves: 'My moves',
+    payments: 'Payments',
+    alerts: 'Slot alerts',
+    settings: 'Settings',
+  },
+};

@@ -806,6 +806,9 @@ def upgrade() -> None:
             ["booking_id"], ["bookings.id"], name=op.f("fk_results_booking_id")
         ),
         sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_results_club_id")),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["tournament_matches.id"], name=op.f("fk_results_match_id")
+        ),
         sa.ForeignKeyConstraint(["resolved_by"], ["users.id"], name=op.f("fk_results_resolved_by")),
         sa.ForeignKeyConstraint(
             ["submitted_by"], ["users.id"], name=op.f("fk_results_submitted_by")

@@ -1,0 +1,2 @@
+export { BookingScoreScreen as default } from '@/features/results/entry/BookingScoreScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/components/RouteErrorBoundary';

@@ -1,0 +1,2 @@
+export { ResultScreen as default } from '@/features/results/ResultScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/components/RouteErrorBoundary';

@@ -1,0 +1,2 @@
+export { ResultsScreen as default } from '@/features/results/ResultsScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/components/RouteErrorBoundary';

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { getChatSummaryOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { QuickAction } from '@/components/QuickAction';
+import { t } from '@/i18n';
+
+/** The screen that shows it keeps the count live, by invalidating the `chat` tag on an event. */
+export function ChatAction({ bookingId }: { bookingId: string }): ReactElement {
+  const count = useQuery(getChatSummaryOptions({ path: { id: bookingId } })).data?.unreadCount ?? 0;
+  return (
+    <QuickAction
+      icon="chatbubbles-outline"
+      label={t('chat.action')}
+      aria-label={count > 0 ? t('chat.actionWithUnread', { count }) : t('chat.action')}
+      badgeCount={count}
+      onPress={() => router.push(`/bookings/${bookingId}/chat`)}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import type { Result } from '@/api/generated';
+import { listResultsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { CURSOR_PAGINATION, flattenPages } from '@/api/pagination';
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { ItemList } from '@/components/ItemList';
+import { Column } from '@/components/Layout';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { ListSkeleton } from '@/components/Skeleton';
+import { t } from '@/i18n';
+import { openTab } from '@/utils/navigation';
+import { formatDate } from '@/utils/time';
+
+import { ResultCard } from './ResultCard';
+
+function ResultListItem({ result, previous }: { result: Result; previous?: Result }): ReactElement {
+  const month = formatDate(result.playedAt, 'monthYear');
+  const startsMonth = !previous || formatDate(previous.playedAt, 'monthYear') !== month;
+  return (
+    <Column gap="md">
+      {startsMonth && <SectionHeader title={month} />}
+      <ResultCard result={result} />
+    </Column>
+  );
+}
+
+export function ResultsScreen(): ReactElement {
+  const query = useInfiniteQuery({
+    ...listResultsInfiniteOptions(),
+    ...CURSOR_PAGINATION,
+    select: flattenPages<Result>,
+  });
+  return (
+    <Screen header={<Header title={t('results.listTitle')} />} updatedAt={query.dataUpdatedAt}>
+      <QueryState query={query} skeleton={<ListSkeleton />}>
+        {(results) => (
+          <ItemList
+            query={query}
+            data={results}
+            renderItem={({ item, index }) => (
+              <ResultListItem result={item} previous={results[index - 1]} />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                icon="trophy"
+                title={t('results.emptyTitle')}
+                message={t('results.emptyMessage')}
+                action={{ label: t('stats.findGame'), onPress: () => openTab('/play') }}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
