@@ -1,6 +1,6 @@
 """The activity's lock, and the changes of a registration's state that need it."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -37,10 +37,10 @@ async def lock_activity(session: AsyncSession, activity_id: UUID, now: datetime)
     return activity
 
 
-async def lock_activity_rows(session: AsyncSession, activity_ids: Collection[UUID]) -> None:
-    """Take the locks in id order, for a transaction that goes on to change several activities."""
-    statement = select(Activity.id).where(Activity.id.in_(activity_ids)).order_by(Activity.id)
-    await session.execute(statement.with_for_update(key_share=True))
+async def lock_activity_rows(session: AsyncSession, activity_ids: Collection[UUID]) -> Sequence[Activity]:
+    """Lock the activities that exist, in id order, without loading their registrations."""
+    statement = select(Activity).where(Activity.id.in_(activity_ids)).order_by(Activity.id)
+    return (await session.scalars(statement.with_for_update(key_share=True))).all()
 
 
 async def lock_registration(

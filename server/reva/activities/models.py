@@ -95,12 +95,15 @@ class Activity(Entity):
     start: Mapped[datetime]
     end: Mapped[datetime]
     capacity: Mapped[int]
+    # The taken seats according to the feed, which include those of ours that the club knows.
+    reported_registration_count: Mapped[int] = mapped_column(default=0)
     # Seats that the club sold through its own system.
     external_registration_count: Mapped[int] = mapped_column(default=0)
     fee_agorot: Mapped[int]
     level_min_tenths: Mapped[int]
     level_max_tenths: Mapped[int]
     state: Mapped[ActivityState] = mapped_column(default=ActivityState.SCHEDULED)
+    drawn_at: Mapped[datetime | None]
     # None unless the activity is cancelled.
     cancellation_reason: Mapped[RefundReason | None]
 
@@ -115,3 +118,24 @@ class Activity(Entity):
 
     def find_registration(self, user_id: UUID) -> Registration | None:
         return next((item for item in self.active_registrations if item.user_id == user_id), None)
+
+
+class ClassSeries(Entity):
+    """A SessionSeries of the feed. It is kept because its sessions can arrive at any time."""
+
+    __tablename__ = "class_series"
+
+    # Derived from the series' `@id`, by which its sessions refer to it.
+    key: Mapped[UUID] = mapped_column(index=True)
+    document: Mapped[dict[str, object]] = mapped_column(JSONB)
+
+
+class ClassSession(Entity):
+    """A ScheduledSession of the feed. With its series it gives the activity of the same id."""
+
+    __tablename__ = "class_sessions"
+    __table_args__ = (Index(None, "series_key", "start"),)
+
+    series_key: Mapped[UUID]
+    start: Mapped[datetime]
+    document: Mapped[dict[str, object]] = mapped_column(JSONB)

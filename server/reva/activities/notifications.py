@@ -33,7 +33,7 @@ REMINDER = ActivityTemplate(
 )
 RESCHEDULED = ActivityTemplate(
     NotificationKind.ACTIVITY_UPDATED,
-    LocalizedText(en="{title} has a new time", he="מועד חדש: {title}"),
+    LocalizedText(en="{title} has moved", he="שינוי במועד או במקום: {title}"),
     LocalizedText(
         en="{club_time}. Cancelling is free until registration closes.",
         he="{club_time}. אפשר לבטל ללא עלות עד סגירת ההרשמה.",

@@ -39,6 +39,7 @@ async def draw_tournament(session: AsyncSession, activity_id: UUID, now: datetim
         )
     await store_bracket(session, activity_id, pairing.seeded_pairs)
     activity.state = ActivityState.DRAWN
+    activity.drawn_at = now
     for first, second in pairing.seeded_pairs:
         for player, partner in ((first, second), (second, first)):
             partner_name = users[partner.user_id].display_name
