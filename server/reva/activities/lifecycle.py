@@ -37,7 +37,9 @@ async def lock_activity(session: AsyncSession, activity_id: UUID, now: datetime)
     return activity
 
 
-async def lock_activity_rows(session: AsyncSession, activity_ids: Collection[UUID]) -> Sequence[Activity]:
+async def lock_activity_rows(
+    session: AsyncSession, activity_ids: Collection[UUID]
+) -> Sequence[Activity]:
     """Lock the activities that exist, in id order, without loading their registrations."""
     statement = select(Activity).where(Activity.id.in_(activity_ids)).order_by(Activity.id)
     return (await session.scalars(statement.with_for_update(key_share=True))).all()

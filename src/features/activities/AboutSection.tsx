@@ -44,7 +44,9 @@ export function AboutSection({ activity }: { activity: ActivityDetail }): ReactE
         {type === 'tournament' && isRegistrationOpen && (
           <ListRow
             icon="hourglass-outline"
-            title={t('activities.deadline', { deadline: formatDeadline(activity.registrationDeadline) })}
+            title={t('activities.deadline', {
+              deadline: formatDeadline(activity.registrationDeadline),
+            })}
             subtitle={t('activities.deadlineHint')}
           />
         )}

@@ -29,7 +29,10 @@ function NoActivitiesState({ isClubList }: { isClubList: boolean }): ReactElemen
       message={t('activities.empty.message')}
       action={
         isClubList
-          ? { label: t('activities.empty.otherClubs'), onPress: () => openTab('/play?section=activities') }
+          ? {
+              label: t('activities.empty.otherClubs'),
+              onPress: () => openTab('/play?section=activities'),
+            }
           : { label: t('myBookings.book'), onPress: () => openTab('/clubs') }
       }
     />
@@ -40,7 +43,8 @@ function NoActivitiesState({ isClubList }: { isClubList: boolean }): ReactElemen
 export function ActivitiesList({ clubId }: { clubId?: string }): ReactElement {
   const listKey = clubId ?? ALL_CLUBS_KEY;
   const filters = useFilterStore((state) => state[listKey] ?? NO_FILTERS);
-  const setFilters = (value: ActivityFilters): void => useFilterStore.setState({ [listKey]: value });
+  const setFilters = (value: ActivityFilters): void =>
+    useFilterStore.setState({ [listKey]: value });
   const level = useProfile().data?.level;
   const query = useInfiniteQuery({
     ...listActivitiesInfiniteOptions({

@@ -41,7 +41,11 @@ export function ActivityActions({ activity, registration }: ActivityActionsProps
         <QuickAction icon="person-add" label={t('activities.invite')} onPress={shareActivity} />
       )}
       {registration.state === 'paid' && registration.feeAgorot > 0 && (
-        <QuickAction icon="receipt" label={t('activities.payments')} onPress={() => router.push('/payments')} />
+        <QuickAction
+          icon="receipt"
+          label={t('activities.payments')}
+          onPress={() => router.push('/payments')}
+        />
       )}
       {isRegistrationOpen && (
         <QuickAction

@@ -61,7 +61,9 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactElement
           <Button
             variant="secondary"
             isSmall
-            label={t(activity.state === 'drawn' ? 'activities.viewBracket' : 'activities.viewDetails')}
+            label={t(
+              activity.state === 'drawn' ? 'activities.viewBracket' : 'activities.viewDetails',
+            )}
             onPress={openActivity}
           />
         )}

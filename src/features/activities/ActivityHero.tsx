@@ -14,12 +14,16 @@ import { formatActivityLevels, formatFee, formatRegisteredCount } from './format
 
 export function ActivityHero({ activity }: { activity: Activity }): ReactElement {
   const { registration } = activity;
-  const { feeAgorot } = registration && registration.state !== 'cancelled' ? registration : activity;
+  const { feeAgorot } =
+    registration && registration.state !== 'cancelled' ? registration : activity;
   return (
     <HeroCard>
       <Row justify="space-between">
         <Text variant="label" color="accent">
-          {joinDetails(t(`activities.format.${activity.type}.name`), formatActivityLevels(activity))}
+          {joinDetails(
+            t(`activities.format.${activity.type}.name`),
+            formatActivityLevels(activity),
+          )}
         </Text>
         <ActivityStatusPill activity={activity} isOnHero />
       </Row>

@@ -20,7 +20,10 @@ interface RegistrationPaymentFormProps {
   onLeave: () => void;
 }
 
-function RegistrationPaymentForm({ activity, onLeave }: RegistrationPaymentFormProps): ReactElement {
+function RegistrationPaymentForm({
+  activity,
+  onLeave,
+}: RegistrationPaymentFormProps): ReactElement {
   const { registration } = activity;
   const reason = registration?.state === 'paid' ? 'paid' : 'notHeld';
   const unavailableState = (
@@ -57,7 +60,9 @@ export function ActivityPaymentScreen(): ReactElement {
   const leaveScreen = (): void => router.dismissTo(`/activities/${id}`);
   return (
     <Screen
-      header={<Header title={t('payment.title')} start={<BackButton isClose onPress={leaveScreen} />} />}
+      header={
+        <Header title={t('payment.title')} start={<BackButton isClose onPress={leaveScreen} />} />
+      }
       updatedAt={query.dataUpdatedAt}
     >
       <QueryState query={query} skeleton={<PaymentFormSkeleton />}>

@@ -71,8 +71,14 @@ function ActivityContent({ activity, onRefresh }: ActivityContentProps): ReactEl
       <ScrollContent onRefresh={onRefresh}>
         <ActivityHero activity={activity} />
         <RegistrationNotice activity={activity} />
-        {activity.type === 'tournament' && isRegistrationOpen && <PartnerCard activity={activity} />}
-        {status === 'cancelled' ? <AboutSection activity={activity} /> : <ActivitySections activity={activity} />}
+        {activity.type === 'tournament' && isRegistrationOpen && (
+          <PartnerCard activity={activity} />
+        )}
+        {status === 'cancelled' ? (
+          <AboutSection activity={activity} />
+        ) : (
+          <ActivitySections activity={activity} />
+        )}
       </ScrollContent>
       {hasRegisterButton(status) && (
         <FooterBar>

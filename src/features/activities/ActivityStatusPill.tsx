@@ -24,7 +24,10 @@ interface ActivityStatusPillProps {
 }
 
 /** Renders nothing for an open activity with plenty of seats. */
-export function ActivityStatusPill({ activity, isOnHero }: ActivityStatusPillProps): ReactElement | null {
+export function ActivityStatusPill({
+  activity,
+  isOnHero,
+}: ActivityStatusPillProps): ReactElement | null {
   const status = useActivityStatus(activity);
   if (status === 'open' || status === 'levelMismatch') {
     const count = activity.capacity - activity.registeredCount;

@@ -23,8 +23,15 @@ function RefundBreakdown({ quote }: { quote: RegistrationRefundQuote }): ReactEl
   return (
     <ListCard>
       <ValueRow label={t('activities.cancel.paid')} value={formatMoney(quote.paidAgorot)} />
-      <ValueRow label={t('activities.cancel.fee')} value={formatMoney(quote.cancellationFeeAgorot)} />
-      <ValueRow isTotal label={t('activities.cancel.refund')} value={formatMoney(quote.refundAgorot)} />
+      <ValueRow
+        label={t('activities.cancel.fee')}
+        value={formatMoney(quote.cancellationFeeAgorot)}
+      />
+      <ValueRow
+        isTotal
+        label={t('activities.cancel.refund')}
+        value={formatMoney(quote.refundAgorot)}
+      />
     </ListCard>
   );
 }
@@ -67,7 +74,9 @@ export function CancelRegistrationSheet({
         label={getConfirmLabel(query.data)}
         requiresNetwork
         isLoading={mutation.isPending}
-        onPress={() => mutation.mutate({ path, body: { expectedRefundAgorot: query.data.refundAgorot } })}
+        onPress={() =>
+          mutation.mutate({ path, body: { expectedRefundAgorot: query.data.refundAgorot } })
+        }
       />
       <Button variant="plain" label={t('activities.cancel.keep')} onPress={onClose} />
     </>

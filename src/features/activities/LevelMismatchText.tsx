@@ -14,7 +14,10 @@ interface LevelMismatchTextProps {
 }
 
 /** Says why Register is disabled, if the user's level is the reason. */
-export function LevelMismatchText({ activity, isCentered }: LevelMismatchTextProps): ReactElement | null {
+export function LevelMismatchText({
+  activity,
+  isCentered,
+}: LevelMismatchTextProps): ReactElement | null {
   const { data: profile } = useProfile();
   const status = useActivityStatus(activity);
   if (!profile || status !== 'levelMismatch') return null;

@@ -33,7 +33,11 @@ function describeCancellation(reason: RefundReason): string {
 }
 
 /** The countdown of a held seat, or why the activity or the registration was cancelled. */
-export function RegistrationNotice({ activity }: { activity: ActivityDetail }): ReactElement | null {
+export function RegistrationNotice({
+  activity,
+}: {
+  activity: ActivityDetail;
+}): ReactElement | null {
   const { registration } = activity;
   if (registration?.holdUntil) return <HoldNotice holdUntil={registration.holdUntil} />;
   const reason = activity.cancellationReason ?? registration?.cancellationReason;
@@ -45,7 +49,9 @@ export function RegistrationNotice({ activity }: { activity: ActivityDetail }): 
       icon="information-circle-outline"
       title={describeCancellation(reason)}
       message={
-        refundAgorot ? t('activities.refundIssued', { amount: formatMoney(refundAgorot) }) : undefined
+        refundAgorot
+          ? t('activities.refundIssued', { amount: formatMoney(refundAgorot) })
+          : undefined
       }
     />
   );

@@ -32,7 +32,10 @@ export function RosterSection({ activity }: { activity: ActivityDetail }): React
         />
       )}
       {heldSeatCount > 0 && (
-        <ListRow icon="time-outline" title={t('activities.roster.held', { count: heldSeatCount })} />
+        <ListRow
+          icon="time-outline"
+          title={t('activities.roster.held', { count: heldSeatCount })}
+        />
       )}
     </ListCard>
   );

@@ -20,7 +20,8 @@ function getActivityStatus(activity: Activity, now: number, level?: number): Act
   if (activity.registration?.state === 'paid') return 'registered';
   if (activity.registration?.state === 'pending') return 'pending';
   if (now >= Date.parse(activity.start)) return 'inProgress';
-  if (activity.state === 'drawn' || now >= Date.parse(activity.registrationDeadline)) return 'closed';
+  if (activity.state === 'drawn' || now >= Date.parse(activity.registrationDeadline))
+    return 'closed';
   if (activity.registeredCount >= activity.capacity) return 'full';
   if (level && (level < activity.levelMin || level > activity.levelMax)) return 'levelMismatch';
   return 'open';

@@ -24,7 +24,12 @@ function ChampionNotice({ bracket }: { bracket: Bracket }): ReactElement | null 
       tone="success"
       icon="trophy"
       title={t('tournaments.champions', { names: joinNames(listPairNames(champion, userId)) })}
-      trailing={<AvatarStack names={champion.players.map((player) => player.displayName)} ringColor="tintSubtle" />}
+      trailing={
+        <AvatarStack
+          names={champion.players.map((player) => player.displayName)}
+          ringColor="tintSubtle"
+        />
+      }
     />
   );
 }
@@ -50,7 +55,9 @@ export function BracketSection({ activity }: { activity: Activity }): ReactEleme
     <EmptyState
       icon="git-network"
       title={t('tournaments.beforeDraw.title')}
-      message={t('tournaments.beforeDraw.message', { deadline: formatDeadline(activity.registrationDeadline) })}
+      message={t('tournaments.beforeDraw.message', {
+        deadline: formatDeadline(activity.registrationDeadline),
+      })}
     />
   );
 }

@@ -33,7 +33,11 @@ interface BracketTreeProps {
 }
 
 /** A cell is twice as high as one of the previous round, which centres a match between its two. */
-function RoundColumn({ bracket, hasStarted, roundIndex }: BracketTreeProps & { roundIndex: number }): ReactElement {
+function RoundColumn({
+  bracket,
+  hasStarted,
+  roundIndex,
+}: BracketTreeProps & { roundIndex: number }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const userPair = findUserPair(bracket, useUserId());
   const roundCount = countRounds(bracket);
@@ -50,7 +54,13 @@ function RoundColumn({ bracket, hasStarted, roundIndex }: BracketTreeProps & { r
       {matches.map((match) => (
         <View key={match.id} style={[styles.cell, { height: cellHeight }]}>
           {roundIndex > 0 && (
-            <View style={[styles.connector, styles.incoming, isMatchOfPair(match, userPair) && styles.userPath]} />
+            <View
+              style={[
+                styles.connector,
+                styles.incoming,
+                isMatchOfPair(match, userPair) && styles.userPath,
+              ]}
+            />
           )}
           <View style={{ width: cardWidth }}>
             <MatchCard bracket={bracket} match={match} hasStarted={hasStarted} />

@@ -23,7 +23,12 @@ interface MatchSide {
   isEmphasized: boolean;
 }
 
-function buildSide(bracket: Bracket, match: BracketMatch, team: 'a' | 'b', userId: string): MatchSide {
+function buildSide(
+  bracket: Bracket,
+  match: BracketMatch,
+  team: 'a' | 'b',
+  userId: string,
+): MatchSide {
   const pair = findPair(bracket, team === 'a' ? match.pairAId : match.pairBId);
   const placeholder = t(match.isBye ? 'tournaments.bye' : 'tournaments.undecided');
   const isWinner = pair?.id === match.winnerPairId;
@@ -38,7 +43,8 @@ function buildSide(bracket: Bracket, match: BracketMatch, team: 'a' | 'b', userI
 
 function describeMatch(match: BracketMatch, sideA: MatchSide, sideB: MatchSide): string {
   if (match.isBye) return t('tournaments.match.bye', { pair: sideA.label });
-  if (!match.winnerPairId) return t('tournaments.match.unplayed', { first: sideA.label, second: sideB.label });
+  if (!match.winnerPairId)
+    return t('tournaments.match.unplayed', { first: sideA.label, second: sideB.label });
   const [winner, loser] = sideA.isWinner ? [sideA, sideB] : [sideB, sideA];
   const score = formatScore(match.sets, sideA.isWinner ? 'A' : 'B');
   return t('tournaments.match.played', { winner: winner.label, loser: loser.label, score });
@@ -48,10 +54,21 @@ function SideRow({ side }: { side: MatchSide }): ReactElement {
   const weight = side.isEmphasized ? 'semibold' : 'regular';
   return (
     <Row isFlexible gap="xs" justify="space-between" style={styles.side}>
-      <Text variant="caption" weight={weight} color={side.isEmphasized ? 'text' : 'textMuted'} isCompact>
+      <Text
+        variant="caption"
+        weight={weight}
+        color={side.isEmphasized ? 'text' : 'textMuted'}
+        isCompact
+      >
         {side.label}
       </Text>
-      <Text variant="caption" weight={weight} color={side.isWinner ? 'primary' : 'textMuted'} isCompact style={styles.games}>
+      <Text
+        variant="caption"
+        weight={weight}
+        color={side.isWinner ? 'primary' : 'textMuted'}
+        isCompact
+        style={styles.games}
+      >
         {isolateLtr(side.gamesBySet.join('\u2002'))}
       </Text>
     </Row>
@@ -86,7 +103,12 @@ export function MatchCard({ bracket, match, hasStarted }: MatchCardProps): React
     ),
   };
   if (isUserMatch && hasStarted && match.pairAId && match.pairBId) {
-    return <Touchable {...cardProps} onPress={() => router.push(`/tournament-matches/${match.id}/score`)} />;
+    return (
+      <Touchable
+        {...cardProps}
+        onPress={() => router.push(`/tournament-matches/${match.id}/score`)}
+      />
+    );
   }
   return <View accessible {...cardProps} />;
 }

@@ -20,10 +20,15 @@ export function NextMatchFooter({ activity }: { activity: Activity }): ReactElem
   const userPair = findUserPair(bracket, userId);
   const match = bracket.matches.find((item) => isMatchOfPair(item, userPair) && !item.winnerPairId);
   if (!match) return null;
-  const opponents = findPair(bracket, match.pairAId === userPair?.id ? match.pairBId : match.pairAId);
+  const opponents = findPair(
+    bracket,
+    match.pairAId === userPair?.id ? match.pairBId : match.pairAId,
+  );
   if (!opponents) return null;
   return (
-    <FooterBar caption={t('tournaments.nextMatch', { names: joinNames(listPairNames(opponents, userId)) })}>
+    <FooterBar
+      caption={t('tournaments.nextMatch', { names: joinNames(listPairNames(opponents, userId)) })}
+    >
       <Button
         label={t('tournaments.enterScore')}
         requiresNetwork

@@ -36,7 +36,9 @@ function PartnerRequestRow({ activityId, requester }: PartnerRequestRowProps): R
           label={t('tournaments.partner.accept')}
           requiresNetwork
           isLoading={mutation.isPending}
-          onPress={() => mutation.mutate({ path: { id: activityId }, body: { partnerId: requester.id } })}
+          onPress={() =>
+            mutation.mutate({ path: { id: activityId }, body: { partnerId: requester.id } })
+          }
         />
       }
     />
@@ -51,7 +53,9 @@ export function PartnerCard({ activity }: { activity: ActivityDetail }): ReactEl
   if (!user) return null;
   const partner = activity.players.find((player) => player.id === user.partnerId);
   const isPaired = partner?.partnerId === userId;
-  const requesters = isPaired ? [] : activity.players.filter((player) => player.partnerId === userId);
+  const requesters = isPaired
+    ? []
+    : activity.players.filter((player) => player.partnerId === userId);
   const unpairedState = partner ? 'waiting' : 'none';
   const state = isPaired ? 'paired' : unpairedState;
   return (
@@ -59,7 +63,9 @@ export function PartnerCard({ activity }: { activity: ActivityDetail }): ReactEl
       <ListCard>
         <ListRow
           leading={partner ? <Avatar name={partner.displayName} /> : <OpenSeatAvatar />}
-          title={t(`tournaments.partner.${state}.title`, { name: partner && formatFirstName(partner) })}
+          title={t(`tournaments.partner.${state}.title`, {
+            name: partner && formatFirstName(partner),
+          })}
           subtitle={t(`tournaments.partner.${state}.hint`)}
           onPress={() => setIsChoosing(true)}
         />
@@ -67,7 +73,9 @@ export function PartnerCard({ activity }: { activity: ActivityDetail }): ReactEl
           <PartnerRequestRow key={requester.id} activityId={activity.id} requester={requester} />
         ))}
       </ListCard>
-      {isChoosing && <PartnerSheet activity={activity} user={user} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && (
+        <PartnerSheet activity={activity} user={user} onClose={() => setIsChoosing(false)} />
+      )}
     </>
   );
 }

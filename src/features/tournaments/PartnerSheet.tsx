@@ -64,7 +64,12 @@ export function PartnerSheet({ activity, user, onClose }: PartnerSheetProps): Re
           />
         ))}
       </ListCard>
-      <Button variant="secondary" icon="share-outline" label={t('activities.invite')} onPress={shareActivity} />
+      <Button
+        variant="secondary"
+        icon="share-outline"
+        label={t('activities.invite')}
+        onPress={shareActivity}
+      />
     </Sheet>
   );
 }

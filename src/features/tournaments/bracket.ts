@@ -9,7 +9,8 @@ import { formatFirstName } from '@/utils/text';
 export function useBracket(activityId: string): UseQueryResult<Bracket> {
   return useQuery({
     ...getBracketOptions({ path: { id: activityId } }),
-    refetchInterval: ({ state }) => (state.data?.championPairId ? false : ACTIVITY_POLL_INTERVAL_MS),
+    refetchInterval: ({ state }) =>
+      state.data?.championPairId ? false : ACTIVITY_POLL_INTERVAL_MS,
   });
 }
 

@@ -1,6 +1,9 @@
 import type { RosterPlayer } from '@/api/generated';
 
-export function findMutualPartner(players: RosterPlayer[], player: RosterPlayer): RosterPlayer | undefined {
+export function findMutualPartner(
+  players: RosterPlayer[],
+  player: RosterPlayer,
+): RosterPlayer | undefined {
   return players.find(({ id, partnerId }) => id === player.partnerId && partnerId === player.id);
 }
 
@@ -8,7 +11,8 @@ export function findMutualPartner(players: RosterPlayer[], player: RosterPlayer)
 export function listPartnerCandidates(players: RosterPlayer[], userId: string): RosterPlayer[] {
   const requesters = players.filter((player) => player.partnerId === userId);
   const unpairedPlayers = players.filter(
-    (player) => player.id !== userId && player.partnerId !== userId && !findMutualPartner(players, player),
+    (player) =>
+      player.id !== userId && player.partnerId !== userId && !findMutualPartner(players, player),
   );
   return [...requesters, ...unpairedPlayers];
 }

@@ -27,6 +27,7 @@ def upgrade() -> None:
         sa.Column("start", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end", sa.DateTime(timezone=True), nullable=False),
         sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("reported_registration_count", sa.Integer(), nullable=False),
         sa.Column("external_registration_count", sa.Integer(), nullable=False),
         sa.Column("fee_agorot", sa.Integer(), nullable=False),
         sa.Column("level_min_tenths", sa.Integer(), nullable=False),
@@ -43,6 +44,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("drawn_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "cancellation_reason",
             sa.Enum(
@@ -73,6 +75,28 @@ def upgrade() -> None:
         op.f("ix_activities_type_state_start"),
         "activities",
         ["type", "state", "start"],
+        unique=False,
+    )
+    op.create_table(
+        "class_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("document", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_class_series")),
+    )
+    op.create_index(op.f("ix_class_series_key"), "class_series", ["key"], unique=False)
+    op.create_table(
+        "class_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("series_key", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("document", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_class_sessions")),
+    )
+    op.create_index(
+        op.f("ix_class_sessions_series_key_start"),
+        "class_sessions",
+        ["series_key", "start"],
         unique=False,
     )
     op.create_table(
@@ -1050,6 +1074,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_feed_item_versions_expires_at"), table_name="feed_item_versions")
     op.drop_table("feed_item_versions")
     op.drop_table("clubs")
+    op.drop_index(op.f("ix_class_sessions_series_key_start"), table_name="class_sessions")
+    op.drop_table("class_sessions")
+    op.drop_index(op.f("ix_class_series_key"), table_name="class_series")
+    op.drop_table("class_series")
     op.drop_index(op.f("ix_activities_type_state_start"), table_name="activities")
     op.drop_index(op.f("ix_activities_start_id"), table_name="activities")
     op.drop_index(op.f("ix_activities_club_id_start"), table_name="activities")
