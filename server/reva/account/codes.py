@@ -7,10 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.account.errors import InvalidCodeError
 from reva.account.models import VerificationCode
+from reva.core.localization import LocalizedText
 from reva.runtime import Runtime
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPTS = 5
+CODE_TEXT = LocalizedText(en="Your Reva code is {code}", he="קוד האימות שלך לרבע: {code}")
 
 
 def hash_code(runtime: Runtime, recipient: str, code: str) -> str:

@@ -9,3 +9,8 @@ class InvalidCodeError(BadRequestError):
 class AccountSuspendedError(ConflictError):
     code = "account_suspended"
     message = "The operator has suspended this account"
+
+
+class PhoneInUseError(ConflictError):
+    code = "phone_in_use"
+    message = "The phone number belongs to another account"

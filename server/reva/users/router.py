@@ -5,7 +5,7 @@ from reva.runtime import Session
 from reva.users import schemas, service
 from reva.users.cities import CITIES_BY_ID, City
 from reva.users.models import User
-from reva.users.sessions import Caller, assign_push_token
+from reva.users.sessions import Caller, assign_push_token, lock_active_user
 
 router = APIRouter(tags=["users"])
 
@@ -19,7 +19,7 @@ async def get_profile(caller: Caller, session: Session) -> schemas.Profile:
 async def update_profile(
     body: schemas.ProfileUpdate, caller: Caller, session: Session
 ) -> schemas.Profile:
-    user = await service.lock_user(session, caller.user_id)
+    user = await lock_active_user(session, caller.user_id)
     service.apply_profile_update(user, body)
     return service.build_profile(user)
 

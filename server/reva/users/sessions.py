@@ -14,8 +14,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from reva.core.errors import UnauthorizedError
 from reva.core.settings import Settings
 from reva.runtime import AppRuntime, Runtime, Session
-from reva.users.models import UserSession
+from reva.users.models import User, UserSession, UserState
 from reva.users.schemas import PushTokenUpdate
+from reva.users.service import lock_user
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
@@ -70,6 +71,18 @@ async def authenticate_request(
 
 
 Caller = Annotated[Identity, Depends(authenticate_request)]
+
+
+async def lock_active_user(session: AsyncSession, user_id: UUID) -> User:
+    """Lock the caller's row, unless the account was deleted or suspended during the request."""
+    user = await lock_user(session, user_id)
+    if user.state != UserState.ACTIVE:
+        raise UnauthorizedError
+    return user
+
+
+async def revoke_user_sessions(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(delete(UserSession).where(UserSession.user_id == user_id))
 
 
 async def revoke_session(session: AsyncSession, session_id: UUID) -> None:

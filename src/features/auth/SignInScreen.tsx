@@ -1,41 +1,53 @@
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { requestSmsCodeMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { Button } from '@/components/Button';
-import { Header } from '@/components/Header';
-import { Logo } from '@/components/Logo';
-import { ErrorNotice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { ScrollContent } from '@/components/ScrollContent';
-import { TextField } from '@/components/TextField';
-import { getLanguage, t } from '@/i18n';
+import { Column } from '@/components/Layout';
+import { Colors, Radius, Spacing } from '@/constants/theme';
+import { useServices } from '@/services/context';
+
+import { AppleSignInSection } from './AppleSignInSection';
+import { LegalNotice } from './LegalNotice';
+import { PhoneForm } from './PhoneForm';
+import { SignInHero } from './SignInHero';
+import { useSessionRevocation } from './signOut';
 
 export function SignInScreen(): ReactElement {
-  const [phone, setPhone] = useState('');
-  const request = useMutation({
-    ...requestSmsCodeMutation(),
-    onSuccess: () => router.push({ pathname: '/auth/code', params: { phone } }),
-  });
+  const { appleSignIn } = useServices();
+  const { bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  useSessionRevocation();
   return (
-    <Screen header={<Header title={<Logo />} start={null} />}>
-      <ScrollContent>
-        <TextField
-          label={t('auth.phone')}
-          isLtr
-          inputMode="tel"
-          value={phone}
-          onChangeText={setPhone}
-        />
-        <ErrorNotice error={request.error} />
-        <Button
-          label={t('auth.sendCode')}
-          requiresNetwork
-          isLoading={request.isPending}
-          onPress={() => request.mutate({ body: { phone, language: getLanguage() } })}
-        />
-      </ScrollContent>
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <SignInHero />
+        <Column gap="md" style={[styles.panel, { paddingBottom: Math.max(bottom, Spacing.lg) }]}>
+          <PhoneForm
+            onCodeSent={(phone) => router.push({ pathname: '/auth/code', params: { phone } })}
+          />
+          {appleSignIn && <AppleSignInSection appleSignIn={appleSignIn} />}
+          <LegalNotice />
+        </Column>
+      </ScrollView>
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  panel: {
+    marginTop: -Radius.xl,
+    padding: Spacing.xl,
+    borderTopStartRadius: Radius.xl,
+    borderTopEndRadius: Radius.xl,
+    backgroundColor: Colors.background,
+  },
+});

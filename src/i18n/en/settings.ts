@@ -1,3 +1,40 @@
 export const settings = {
-  errors: {},
+  title: 'Settings',
+  account: 'Account',
+  language: 'Language',
+  languageNames: { en: 'English', he: 'עברית' },
+  notifications: 'Notifications',
+  privacy: 'Privacy',
+  savedCards: 'Saved cards',
+  slotAlerts: 'Slot alerts',
+  discoverable: 'Show me in Matches',
+  discoverableHint: 'Players looking for a partner can find you',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your account and games stay as they are. This phone stops getting reminders.',
+  phone: {
+    missing: 'Add one to get invitations sent to your number',
+    addTitle: 'Add your mobile number',
+    changeTitle: 'Change your number',
+    message:
+      'Friends invite you by this number, and you can sign in with it. Reva never shows it to other players.',
+    verified: 'Mobile number verified',
+  },
+  email: {
+    title: 'Email for receipts',
+    missing: 'Optional',
+    addTitle: 'Get receipts by email',
+    changeTitle: 'Change your email',
+    message: 'We use it for receipts only. Other players never see it.',
+    label: 'Email address',
+    invalid: 'Enter an address such as name@example.com.',
+    verified: 'Email verified',
+    remove: 'Remove email',
+    removed: 'Email removed',
+  },
+  verified: 'Verified',
+  errors: {
+    phone_in_use:
+      'This number already has a Reva account. To use it, sign out and sign in with the number.',
+  },
 };

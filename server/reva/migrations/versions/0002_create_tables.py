@@ -78,6 +78,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "apple_nonces",
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("value", name=op.f("pk_apple_nonces")),
+    )
+    op.create_table(
+        "apple_token_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_apple_token_revocations")),
+    )
+    op.create_index(
+        op.f("ix_apple_token_revocations_next_attempt_at"),
+        "apple_token_revocations",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "class_series",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Uuid(), nullable=False),
@@ -226,6 +245,15 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("recipient", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "apple_accounts",
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_apple_accounts_user_id")),
+        sa.PrimaryKeyConstraint("subject", name=op.f("pk_apple_accounts")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_apple_accounts_user_id")),
     )
     op.create_table(
         "availability_versions",
@@ -482,6 +510,39 @@ def upgrade() -> None:
         "registrations",
         ["user_id", "activity_id"],
         unique=False,
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "offensive_content",
+                "spam",
+                "unfair_play",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("message_text", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"], ["users.id"], name=op.f("fk_reports_reported_user_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
     )
     op.create_table(
         "saved_cards",
@@ -1027,6 +1088,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_saved_partners_partner_id"), table_name="saved_partners")
     op.drop_table("saved_partners")
     op.drop_table("saved_cards")
+    op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_registrations_user_id_activity_id"), table_name="registrations")
     op.drop_index(
         op.f("ix_registrations_hold_until"),
@@ -1063,6 +1126,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_table("availability_versions")
+    op.drop_table("apple_accounts")
     op.drop_table("verification_codes")
     op.drop_table("users")
     op.drop_index(op.f("ix_slots_start"), table_name="slots")
@@ -1078,6 +1142,11 @@ def downgrade() -> None:
     op.drop_table("class_sessions")
     op.drop_index(op.f("ix_class_series_key"), table_name="class_series")
     op.drop_table("class_series")
+    op.drop_index(
+        op.f("ix_apple_token_revocations_next_attempt_at"), table_name="apple_token_revocations"
+    )
+    op.drop_table("apple_token_revocations")
+    op.drop_table("apple_nonces")
     op.drop_index(op.f("ix_activities_type_state_start"), table_name="activities")
     op.drop_index(op.f("ix_activities_start_id"), table_name="activities")
     op.drop_index(op.f("ix_activities_club_id_start"), table_name="activities")

@@ -1,0 +1,2 @@
+export { BlockedPlayersScreen as default } from '@/features/moderation/BlockedPlayersScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/components/RouteErrorBoundary';

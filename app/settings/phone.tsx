@@ -1,0 +1,2 @@
+export { PhoneScreen as default } from '@/features/settings/PhoneScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/components/RouteErrorBoundary';

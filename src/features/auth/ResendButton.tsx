@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { useServerTime } from '@/hooks/useServerTime';
+import { t } from '@/i18n';
+import { showToast } from '@/stores/toast';
+
+import { CodeRequestError } from './CodeRequestError';
+
+const RESEND_DELAY_SECONDS = 30;
+
+interface ResendButtonProps {
+  requestCode: () => Promise<unknown>;
+  onSent: () => void;
+}
+
+export function ResendButton({ requestCode, onSent }: ResendButtonProps): ReactElement {
+  const now = useServerTime(1000);
+  const [sentAt, setSentAt] = useState(now);
+  const request = useMutation({
+    mutationFn: requestCode,
+    meta: { invalidatedTags: [] },
+    onSuccess() {
+      setSentAt(now);
+      showToast(t('auth.codeResent'));
+      onSent();
+    },
+  });
+  const remainingSeconds = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / 1000);
+  const countdown = `0:${String(remainingSeconds).padStart(2, '0')}`;
+  return (
+    <>
+      <CodeRequestError error={request.error} />
+      <Button
+        variant="secondary"
+        label={remainingSeconds > 0 ? t('auth.resendIn', { countdown }) : t('auth.resend')}
+        requiresNetwork
+        isDisabled={remainingSeconds > 0}
+        isLoading={request.isPending}
+        onPress={() => request.mutate()}
+        style={remainingSeconds > 0 && { backgroundColor: 'transparent' }}
+      />
+    </>
+  );
+}
