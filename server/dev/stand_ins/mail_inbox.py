@@ -20,8 +20,12 @@ class MailInbox:
     def __init__(self) -> None:
         self.port = 0
         self.messages: list[ReceivedMail] = []
+        self.refuses_next_message = False
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
+        if self.refuses_next_message:
+            self.refuses_next_message = False
+            return "451 Try again later"
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         body = message.get_body()
         mail = ReceivedMail(

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.checkout.payables import lock_payable
 from reva.core.database import claim_next_due_row
+from reva.core.rate_limits import RateLimit, enforce_rate_limit
 from reva.integrations.payment_processor import Charge, ChargeStatus
 from reva.payments.cards import save_card
 from reva.payments.models import (
@@ -16,6 +17,7 @@ from reva.payments.models import (
     PaymentMethod,
     PaymentState,
 )
+from reva.payments.receipts import queue_receipt
 from reva.payments.service import lock_payment
 from reva.runtime import Runtime
 
@@ -27,11 +29,18 @@ PENDING_TIMEOUTS = {
     PaymentMethod.CARD_FORM: timedelta(minutes=30),
     PaymentMethod.SAVED_CARD: timedelta(minutes=2),
 }
+# Anyone who knows a payment's id can send its callback, and each one calls the processor.
+CALLBACKS_PER_PAYMENT = RateLimit("callbacks_per_payment", 20, timedelta(minutes=1))
 
 
 def mark_failed(payment: Payment, reason: PaymentFailureReason) -> None:
     payment.state = PaymentState.FAILED
     payment.failure_reason = reason
+
+
+def has_timed_out(payment: Payment, now: datetime) -> bool:
+    age = now - payment.created_at
+    return payment.state == PaymentState.PENDING and age >= PENDING_TIMEOUTS[payment.method]
 
 
 async def record_charge(
@@ -51,7 +60,7 @@ async def record_charge(
         mark_failed(payment, PaymentFailureReason.DECLINED)
         if payment.method == PaymentMethod.SAVED_CARD:
             payment.next_lookup_at = None
-    elif now - payment.created_at >= PENDING_TIMEOUTS[payment.method]:
+    elif has_timed_out(payment, now):
         mark_failed(payment, PaymentFailureReason.NOT_COMPLETED)
     await session.flush()
 
@@ -64,6 +73,7 @@ async def mark_succeeded(
     payment.processor_ref = charge.transaction_id
     payment.succeeded_at = now
     payment.next_lookup_at = None
+    await queue_receipt(session, payment, None, now)
     if payment.save_card and charge.card and charge.card.token:
         await save_card(session, payment.user_id, charge.card, now)
 
@@ -78,10 +88,13 @@ async def reconcile_payment(runtime: Runtime, payment: Payment) -> None:
 
 
 async def handle_callback(runtime: Runtime, payment_id: UUID) -> None:
-    async with runtime.database.open_read_session() as session:
+    now = runtime.get_time()
+    async with runtime.database.begin_transaction() as session:
         payment = await session.get(Payment, payment_id)
-    if payment and payment.state not in CHARGED_STATES:
-        await reconcile_payment(runtime, payment)
+        if payment is None or payment.state in CHARGED_STATES:
+            return
+        await enforce_rate_limit(session, CALLBACKS_PER_PAYMENT, str(payment_id), now)
+    await reconcile_payment(runtime, payment)
 
 
 async def reconcile_due_payments(runtime: Runtime) -> None:

@@ -1,16 +1,23 @@
+from datetime import timedelta
 from uuid import UUID
 
 from fastapi import APIRouter
 
+from reva.checkout import history
 from reva.checkout.charging import start_payment
 from reva.checkout.reconciliation import handle_callback
-from reva.checkout.schemas import PaymentRequest
+from reva.checkout.schemas import PaymentFilter, PaymentRecord, PaymentRequest
+from reva.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
+from reva.core.rate_limits import RateLimit, enforce_rate_limit
 from reva.payments import service
 from reva.payments.schemas import Payment
 from reva.runtime import AppRuntime, IdempotencyKey, Session
 from reva.users.sessions import Caller
 
 router = APIRouter(tags=["payments"])
+
+# Limits the use of one account for testing stolen cards.
+PAYMENTS_PER_USER = RateLimit("payments_per_user", 60, timedelta(minutes=10))
 
 
 @router.post("/payments", status_code=201)
@@ -21,8 +28,21 @@ async def create_payment(
     runtime: AppRuntime,
     idempotency_key: IdempotencyKey = None,
 ) -> Payment:
+    await enforce_rate_limit(session, PAYMENTS_PER_USER, str(caller.user_id), runtime.get_time())
     payment_id = await start_payment(session, runtime, caller.user_id, body, idempotency_key)
     return await service.get_payment(session, caller.user_id, payment_id)
+
+
+@router.get("/payments")
+async def list_payments(
+    caller: Caller,
+    session: Session,
+    kind: PaymentFilter = PaymentFilter.ALL,
+    cursor: Cursor = None,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
+) -> Page[PaymentRecord]:
+    """List payments by the time of their latest charge or refund of that `kind`, newest first."""
+    return await history.list_payments(session, caller.user_id, kind, cursor, limit)
 
 
 @router.get("/payments/{id}")

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from reva.core.database import Entity
+from reva.core.database import Base, Entity
 
 
 class NotificationKind(StrEnum):
@@ -36,6 +36,7 @@ class Notification(Entity):
     __table_args__ = (
         UniqueConstraint("user_id", "deduplication_key"),
         Index(None, "user_id", "created_at"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
         Index(None, "next_push_at", postgresql_where=text("next_push_at IS NOT NULL")),
     )
 
@@ -50,3 +51,12 @@ class Notification(Entity):
     read_at: Mapped[datetime | None]
     # None once the push is delivered or abandoned.
     next_push_at: Mapped[datetime | None]
+
+
+class ReminderCursor(Base):
+    """The time up to which a reminder job has sent its reminders."""
+
+    __tablename__ = "reminder_cursors"
+
+    name: Mapped[str] = mapped_column(primary_key=True)
+    previous_run_at: Mapped[datetime | None]

@@ -101,6 +101,18 @@ class Refund(Entity):
     next_attempt_at: Mapped[datetime | None]
 
 
+class Receipt(Entity):
+    """A receipt that is waiting to be mailed. The row is deleted once it is sent or abandoned."""
+
+    __tablename__ = "receipts"
+
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"))
+    # None for the receipt of the charge itself.
+    refund_id: Mapped[UUID | None] = mapped_column(ForeignKey("refunds.id"))
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(index=True)
+
+
 class SavedCard(Entity):
     __tablename__ = "saved_cards"
     __table_args__ = (

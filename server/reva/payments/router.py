@@ -3,11 +3,16 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from reva.core.pagination import Page
-from reva.payments import cards, schemas
-from reva.runtime import Session
+from reva.payments import cards, schemas, summary
+from reva.runtime import Now, Session
 from reva.users.sessions import Caller
 
 router = APIRouter(tags=["payments"])
+
+
+@router.get("/me/payment-summary")
+async def get_payment_summary(caller: Caller, session: Session, now: Now) -> schemas.PaymentSummary:
+    return await summary.get_payment_summary(session, caller.user_id, now)
 
 
 @router.get("/me/cards")

@@ -1,6 +1,8 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
+
+from pydantic import Field
 
 from reva.core.schemas import Schema
 from reva.payments.models import (
@@ -45,3 +47,12 @@ class SavedCard(Schema):
     last_digits: str
     expiry_month: int
     expiry_year: int
+
+
+class PaymentSummary(Schema):
+    month: date = Field(description="The first day of the current month in Israel.")
+    charged_agorot: int
+    refunded_agorot: int = Field(description="Refunds that succeeded in the month.")
+    spent_agorot: int = Field(description="Negative if the month's refunds exceed its charges.")
+    pending_refund_agorot: int = Field(description="From any month.")
+    failed_refund_agorot: int = Field(description="From any month. The player is still owed it.")

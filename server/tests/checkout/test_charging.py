@@ -1,23 +1,15 @@
 import asyncio
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 
+from reva.checkout.reconciliation import record_charge
+from reva.integrations.payment_processor import Charge
+from reva.payments.models import Payment
 from tests.support.factory import START_TIME
 from tests.support.player import read_error, read_json
 from tests.support.queries import get_gateway_totals, list_refund_amounts
-
-
-@pytest.fixture
-async def booking(factory, player):
-    return await player.create_booking(await factory.create_slot())
-
-
-@pytest.fixture
-async def card_id(factory, player):
-    await player.pay_share(await player.create_booking(await factory.create_slot()), saveCard=True)
-    [card] = (await player.get_json("/me/cards"))["items"]
-    return card["id"]
 
 
 async def test_organiser_is_charged_own_share_only(player, booking, client):
@@ -153,3 +145,30 @@ async def test_job_resolves_saved_card_charge_after_timeout(
         "pending",
         "succeeded",
     )
+
+
+async def test_declined_payment_keeps_its_reason_after_timeout(player, booking, runtime):
+    payment = await player.submit_card_form(await player.open_card_form(booking), "declined")
+
+    async with runtime.database.begin_transaction() as session:
+        row = await session.get_one(Payment, UUID(payment["id"]))
+        await record_charge(session, row, Charge(status="pending"), START_TIME + timedelta(hours=1))
+
+    assert (await player.get_payment(payment))["failureReason"] == "declined"
+
+
+async def test_callbacks_of_one_payment_are_rate_limited(player, booking, client):
+    path = f"/payments/{(await player.open_card_form(booking))['id']}/callback"
+
+    statuses = [(await client.post(path)).status_code for _ in range(21)]
+
+    assert statuses == [204] * 20 + [429]
+
+
+async def test_payment_requests_of_one_user_are_rate_limited(player, booking):
+    body = {"shareId": booking["shares"][0]["id"], "expectedAmountAgorot": 6250}
+    headers = {"Idempotency-Key": "tap"}
+
+    statuses = [(await player.post("/payments", body, headers)).status_code for _ in range(61)]
+
+    assert statuses == [201] * 60 + [429]

@@ -1,22 +1,14 @@
 import asyncio
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
-from reva.bookings.jobs import apply_booking_deadlines
 from reva.core.errors import ServiceUnavailableError
-from reva.payments.refunds import send_due_refunds
-from tests.support.queries import get_gateway_totals
-
-
-@pytest.fixture
-async def payment(factory, player, clock, runtime):
-    """A payment whose refund is due and not yet sent."""
-    booking = await player.create_booking(await factory.create_slot())
-    payment = await player.pay_share(booking)
-    clock.set_time(datetime.fromisoformat(booking["holdUntil"]))
-    await apply_booking_deadlines(runtime)
-    return payment
+from reva.integrations.payment_processor import RefundOutcome
+from reva.payments.attempts import MAX_ATTEMPTS, claim_next_attempt
+from reva.payments.models import Refund
+from reva.payments.refunds import record_outcome, send_due_refunds
+from tests.support.queries import get_gateway_totals, list_notifications
 
 
 async def get_states(player, payment):
@@ -71,3 +63,35 @@ async def test_rejected_refund_is_never_shown_as_refunded(player, payment, runti
     await send_due_refunds(runtime)
 
     assert await get_states(player, payment) == ("succeeded", "failed")
+
+
+async def test_refund_fails_after_last_deferred_attempt(player, payment, runtime, gateway, clock):
+    gateway.faults.refund_status = "deferred"
+
+    for _ in range(MAX_ATTEMPTS):
+        await send_due_refunds(runtime)
+        clock.advance_time(timedelta(hours=5))
+
+    assert await get_states(player, payment) == ("succeeded", "failed")
+
+
+async def test_late_rejection_does_not_undo_succeeded_refund(player, payment, runtime, clock):
+    stalled_attempt = await claim_next_attempt(runtime, Refund)
+    clock.advance_time(timedelta(minutes=1))
+    await send_due_refunds(runtime)
+
+    await record_outcome(runtime, stalled_attempt, RefundOutcome(status="rejected"))
+
+    assert await get_states(player, payment) == ("refunded", "succeeded")
+
+
+@pytest.mark.usefixtures("payment")
+@pytest.mark.parametrize(
+    ("status", "kind"), [("succeeded", "refund_succeeded"), ("rejected", "refund_failed")]
+)
+async def test_player_is_notified_of_refund_outcome(player, runtime, gateway, status, kind):
+    gateway.faults.refund_status = status
+
+    await send_due_refunds(runtime)
+
+    assert len(await list_notifications(runtime, player, kind)) == 1
