@@ -14,6 +14,7 @@ import type {
 
 import { createFakeAppleSignIn } from './appleSignIn';
 import { FakePermission } from './FakePermission';
+import { FakePushGateway } from './FakePushGateway';
 import { FakePushReceiver } from './FakePushReceiver';
 import { Listeners } from './Listeners';
 import { FakeMapView, FakeVideoPlayer } from './mediaViews';
@@ -49,6 +50,7 @@ export class FakeDevice {
   readonly secureStorage = new MemoryStorage();
   readonly location = new FakeLocation();
   readonly pushReceiver = new FakePushReceiver();
+  readonly pushGateway = new FakePushGateway(this.pushReceiver);
 
   private isOnline = true;
   private readonly networkChanges = new Listeners<boolean>();
@@ -92,6 +94,7 @@ export class FakeDevice {
           return this.networkChanges.subscribe(listener);
         },
       },
+      pushGateway: this.pushGateway,
       pushReceiver: this.pushReceiver,
       secureStorage: this.secureStorage,
       server,

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import { createPushGateway } from '@/api/pushGateway';
 import { getApiUrl } from '@/config/apiUrl';
 import type { AppServices } from '@/services/context';
 
@@ -22,6 +23,7 @@ import { system } from './system';
 import { VideoPlayer } from './VideoPlayer';
 
 export function createDeviceServices(): AppServices {
+  const pushReceiver = createPushReceiver();
   return {
     appleSignIn: Platform.OS === 'ios' ? appleSignIn : null,
     browser,
@@ -34,7 +36,8 @@ export function createDeviceServices(): AppServices {
     location,
     MapView: selectMapView(),
     network,
-    pushReceiver: createPushReceiver(),
+    pushGateway: createPushGateway(pushReceiver),
+    pushReceiver,
     secureStorage,
     server: createServerConnection(getApiUrl()),
     shareSheet,

@@ -2,9 +2,19 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import * as z from 'zod';
 
+import type { PermissionStatus } from '@/services/interfaces';
 import type { PushReceiver } from '@/services/push';
 
 const openedPushSchema = z.object({ notificationId: z.string(), route: z.string().regex(/^\/\w/) });
+
+/** Android 13 and later report "denied" before the first request, so `canAskAgain` decides. */
+function convertPermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionStatus {
+  return status === 'denied' && !granted && canAskAgain ? 'undetermined' : status;
+}
 
 export function createPushReceiver(): PushReceiver {
   Notifications.setNotificationHandler({
@@ -16,7 +26,7 @@ export function createPushReceiver(): PushReceiver {
     }),
   });
   return {
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
     async getDeviceToken() {
       try {

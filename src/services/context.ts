@@ -16,7 +16,7 @@ import type {
   SystemActions,
 } from './interfaces';
 import type { MapViewProps, VideoPlayerProps } from './media';
-import type { PushReceiver } from './push';
+import type { PushGateway, PushReceiver } from './push';
 
 /** Everything outside the JavaScript runtime. An entry point passes it to `createApp`. */
 export interface AppServices {
@@ -32,6 +32,7 @@ export interface AppServices {
   location: LocationProvider;
   MapView: ComponentType<MapViewProps>;
   network: NetworkMonitor;
+  pushGateway: PushGateway;
   pushReceiver: PushReceiver;
   secureStorage: KeyValueStorage;
   server: ServerConnection;

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { usePushEvents, usePushRegistration } from '@/features/notifications/pushEffects';
 import { useResumePayment } from '@/features/payment/activePayment';
 
 /** Screens stay mounted in tabs and under other screens, so a return to one does not refetch. */
@@ -17,5 +18,7 @@ function useRefetchOnNavigation(): void {
 export function SessionEffects(): null {
   useRefetchOnNavigation();
   useResumePayment();
+  usePushRegistration();
+  usePushEvents();
   return null;
 }

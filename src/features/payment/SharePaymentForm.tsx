@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Booking, Share } from '@/api/generated';
 import { EmptyState } from '@/components/EmptyState';
-import { Hint, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
+import { CancellationPolicy } from '@/features/bookings/CancellationPolicy';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
@@ -78,16 +79,7 @@ export function SharePaymentForm({
       payable={{ shareId: share.id, payRemainingBalance: isCover }}
       amountAgorot={dueAgorot}
       amountLabel={t(`payment.purpose.${purpose}`)}
-      hints={
-        now < Date.parse(booking.freeCancellationUntil) && (
-          <Hint
-            icon="refresh"
-            message={t('payment.freeCancellation', {
-              deadline: formatDeadline(booking.freeCancellationUntil),
-            })}
-          />
-        )
-      }
+      hints={purpose !== 'repayment' && <CancellationPolicy terms={booking} />}
       unavailableState={unavailableState}
       successMessage={getSuccessMessage(booking)}
       onPaid={onLeave}

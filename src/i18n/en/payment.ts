@@ -11,7 +11,6 @@ export const payment = {
   reopenForm: 'Open the card form again',
   chooseAnotherCard: 'Choose another card',
   browserFailed: 'We couldn’t open the card form. Please try again.',
-  freeCancellation: 'Full refund if the game is cancelled before {{deadline}}.',
   viewGame: 'View the game',
   findGame: 'Find a game',
   purpose: {

@@ -14,7 +14,6 @@ export const payment: Translation<typeof english> = {
   reopenForm: 'חזרה לטופס התשלום',
   chooseAnotherCard: 'בחירת כרטיס אחר',
   browserFailed: 'לא הצלחנו לפתוח את טופס התשלום. אפשר לנסות שוב.',
-  freeCancellation: 'החזר מלא אם המשחק יבוטל עד {{deadline}}.',
   viewGame: 'לפרטי המשחק',
   findGame: 'חיפוש משחק',
   purpose: {

@@ -179,6 +179,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reminder_cursors",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("previous_run_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_reminder_cursors")),
+    )
+    op.create_table(
         "slots",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("court_id", sa.Uuid(), nullable=False),
@@ -341,6 +347,13 @@ def upgrade() -> None:
         ["next_push_at"],
         unique=False,
         postgresql_where=sa.text("next_push_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at"),
@@ -857,6 +870,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("booking_id", "user_id", name=op.f("pk_read_markers")),
     )
     op.create_table(
+        "receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("refund_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_receipts_payment_id")
+        ),
+        sa.ForeignKeyConstraint(["refund_id"], ["refunds.id"], name=op.f("fk_receipts_refund_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_receipts")),
+    )
+    op.create_index(
+        op.f("ix_receipts_next_attempt_at"), "receipts", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
         "results",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=True),
@@ -1050,6 +1079,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("auto_confirm_at IS NOT NULL"),
     )
     op.drop_table("results")
+    op.drop_index(op.f("ix_receipts_next_attempt_at"), table_name="receipts")
+    op.drop_table("receipts")
     op.drop_table("read_markers")
     op.drop_index(op.f("ix_messages_booking_id_sequence_number"), table_name="messages")
     op.drop_table("messages")
@@ -1115,6 +1146,11 @@ def downgrade() -> None:
     op.drop_table("payments")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(
         op.f("ix_notifications_next_push_at"),
         table_name="notifications",
         postgresql_where=sa.text("next_push_at IS NOT NULL"),
@@ -1132,6 +1168,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_slots_start"), table_name="slots")
     op.drop_index(op.f("ix_slots_court_id_start"), table_name="slots")
     op.drop_table("slots")
+    op.drop_table("reminder_cursors")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
     op.drop_table("feeds")

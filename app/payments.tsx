@@ -1,0 +1,2 @@
+export { PaymentHistoryScreen as default } from '@/features/paymentHistory/PaymentHistoryScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/components/RouteErrorBoundary';
