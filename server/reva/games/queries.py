@@ -3,7 +3,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, exists, select, tuple_, union_all
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, exists, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings import schemas
@@ -23,18 +23,15 @@ from reva.core.settings import Settings
 from reva.games.models import IS_OPEN_GAME
 from reva.games.schemas import GameQuery
 from reva.users.levels import convert_to_tenths
-from reva.users.models import Block, User, UserState
+from reva.users.models import User, UserState
+from reva.users.players import select_blocked_ids
 
 NOW = bindparam("now", type_=Booking.start.type)
 SEAT_EXISTS = exists().where(Share.booking_id == Booking.id, IS_CURRENT_SEAT)
-SELECT_BLOCKED_IDS = union_all(
-    select(Block.blocked_id).where(Block.blocker_id == VIEWER_ID),
-    select(Block.blocker_id).where(Block.blocked_id == VIEWER_ID),
-)
 IS_VISIBLE = (
     IS_OPEN_GAME
     & exists().where(User.id == Booking.organiser_id, User.state == UserState.ACTIVE)
-    & ~SEAT_EXISTS.where(Share.user_id.in_(SELECT_BLOCKED_IDS))
+    & ~SEAT_EXISTS.where(Share.user_id.in_(select_blocked_ids(VIEWER_ID)))
 )
 IS_UPCOMING = (Booking.start > NOW) & (
     (Booking.state == BookingState.CONFIRMED) | (IS_PENDING & (Booking.hold_until > NOW))

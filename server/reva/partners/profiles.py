@@ -6,9 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from reva.bookings.models import Booking, BookingState, Share
 from reva.bookings.queries import IS_CURRENT_SEAT, SELECT_VIEWER_BOOKING_IDS
 from reva.core.errors import NotFoundError
-from reva.partners.ranking import build_partner
+from reva.partners.queries import SELECT_PARTNERS, build_partner
 from reva.partners.schemas import PlayerProfile
-from reva.partners.scoring import IS_VISIBLE_PLAYER, build_scored_candidates, load_viewer_parameters
+from reva.partners.scoring import IS_VISIBLE_PLAYER, load_viewer_parameters
 from reva.users.levels import convert_to_level
 from reva.users.models import User
 
@@ -27,7 +27,7 @@ SELECT_PLAYER = select(
     COUNT_PLAYED_GAMES.label("game_count"),
     COUNT_SHARED_GAMES.label("shared_game_count"),
 ).where(User.id == PLAYER_ID, IS_VISIBLE_PLAYER)
-SELECT_MATCH = select(build_scored_candidates(User.id == PLAYER_ID))
+SELECT_MATCH = SELECT_PARTNERS.where(User.id == PLAYER_ID)
 
 
 async def get_player_profile(

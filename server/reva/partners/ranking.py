@@ -1,29 +1,15 @@
-from collections.abc import Sequence
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Double, Row, Uuid, bindparam, select, tuple_
+from sqlalchemy import Double, Uuid, any_, bindparam, desc, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.core.errors import InvalidFieldsError
 from reva.core.pagination import Page
-from reva.partners.schemas import MatchFactors, Partner
-from reva.partners.scoring import (
-    AVAILABILITY_WEIGHT,
-    BASE_SCORE,
-    DISTANCE_WEIGHT,
-    MIN_SCORE,
-    SCORE_SCALE,
-    build_scored_candidates,
-    load_viewer_parameters,
-)
-from reva.users.availability import convert_to_blocks
-from reva.users.levels import convert_to_level
-
-# The viewer's style, and a level within 0.2 of theirs.
-FIRST_PASS_BASE_SCORE = 0.55
-
-CandidateRow = Row[*tuple[Any, ...]]
+from reva.partners.queries import SELECT_PARTNERS, build_partner
+from reva.partners.schemas import Partner
+from reva.partners.scoring import MIN_SCORE, SELECT_SCORES, load_viewer_parameters
+from reva.users.models import User
 
 
 class Rank(NamedTuple):
@@ -35,17 +21,21 @@ class Rank(NamedTuple):
 
 TOP_RANK = Rank(float("inf"), UUID(int=0))
 
-CANDIDATES = build_scored_candidates(bindparam("min_base_score") <= BASE_SCORE)
-SELECT_RANKED_PAGE = (
-    select(CANDIDATES)
+# OFFSET 0 stops PostgreSQL from inlining the subquery and computing each score once per use.
+SCORES = SELECT_SCORES.offset(0).subquery("scores")
+SELECT_PAGE_IDS = (
+    select(SCORES.c.id)
     .where(
-        CANDIDATES.c.score >= MIN_SCORE,
-        tuple_(CANDIDATES.c.score, CANDIDATES.c.id)
+        SCORES.c.score >= MIN_SCORE,
+        tuple_(SCORES.c.score, SCORES.c.id)
         < tuple_(bindparam("after_score", type_=Double), bindparam("after_id", type_=Uuid)),
     )
-    .order_by(CANDIDATES.c.score.desc(), CANDIDATES.c.id.desc())
+    .order_by(SCORES.c.score.desc(), SCORES.c.id.desc())
     .limit(bindparam("row_count"))
 )
+SELECT_PAGE = SELECT_PARTNERS.where(
+    User.id == any_(func.array(SELECT_PAGE_IDS.scalar_subquery()))
+).order_by(desc("score"), User.id.desc())
 
 
 def encode_rank(partner: Partner) -> str:
@@ -60,49 +50,13 @@ def decode_rank(cursor: str) -> Rank:
         raise InvalidFieldsError({"cursor": "must be the nextCursor of a page"}) from None
 
 
-def build_partner(row: CandidateRow) -> Partner:
-    return Partner(
-        user_id=row.id,
-        display_name=row.display_name,
-        level=convert_to_level(row.level_tenths),
-        side=row.side,
-        style=row.style,
-        score=row.score,
-        factors=MatchFactors(
-            level=round(row.level_fit, 2),
-            availability=round(row.availability_fit, 2),
-            style=row.style_fit,
-            distance=round(row.distance_fit, 1),
-        ),
-        distance_km=round(row.distance_km),
-        shared_minutes=row.shared_minutes,
-        shared_availability=convert_to_blocks(row.shared_ranges),
-        is_saved=row.is_saved,
-    )
-
-
 async def list_partners(
     session: AsyncSession, viewer_id: UUID, cursor: str | None, limit: int
 ) -> Page[Partner]:
-    """Return a page of the exact ranking without computing every player's whole score.
-
-    A first pass ranks the players who are closest in level and style. Its last score is a lower
-    bound for the page, so a second pass skips anyone whose base score cannot reach that bound.
-    """
     after = decode_rank(cursor) if cursor else TOP_RANK
-    viewer = await load_viewer_parameters(session, viewer_id)
-    page = {"after_score": after.score, "after_id": after.id, "row_count": limit + 1}
-
-    async def rank_candidates(min_base_score: float) -> Sequence[CandidateRow]:
-        parameters = {**viewer, **page, "min_base_score": min_base_score}
-        return (await session.execute(SELECT_RANKED_PAGE, parameters)).all()
-
-    rows = await rank_candidates(FIRST_PASS_BASE_SCORE)
-    lower_bound = rows[-1].score if len(rows) > limit else MIN_SCORE
-    max_remainder = DISTANCE_WEIGHT + (AVAILABILITY_WEIGHT if viewer["viewer_minutes"] else 0)
-    required_base_score = lower_bound - max_remainder - 1 / SCORE_SCALE
-    if required_base_score < FIRST_PASS_BASE_SCORE:
-        rows = await rank_candidates(required_base_score)
+    parameters = await load_viewer_parameters(session, viewer_id)
+    parameters |= {"after_score": after.score, "after_id": after.id, "row_count": limit + 1}
+    rows = (await session.execute(SELECT_PAGE, parameters)).all()
     partners = [build_partner(row) for row in rows[:limit]]
     next_cursor = encode_rank(partners[-1]) if len(rows) > limit else None
     return Page(items=partners, next_cursor=next_cursor)

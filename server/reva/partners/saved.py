@@ -5,21 +5,16 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from reva.bookings.queries import VIEWER_ID
 from reva.core.errors import NotFoundError
 from reva.core.pagination import Page, SortKey, build_page, paginate_statement
 from reva.partners.models import SavedPartner
-from reva.partners.ranking import build_partner
+from reva.partners.queries import IS_SAVED_BY_VIEWER, SELECT_PARTNERS, build_partner
 from reva.partners.schemas import Partner
-from reva.partners.scoring import IS_CANDIDATE, build_scored_candidates, load_viewer_parameters
+from reva.partners.scoring import IS_CANDIDATE, load_viewer_parameters
 from reva.users.models import User
 
-IS_SAVED_BY_VIEWER = SavedPartner.user_id == VIEWER_ID
-SAVED_CANDIDATES = build_scored_candidates(
-    User.id.in_(select(SavedPartner.partner_id).where(IS_SAVED_BY_VIEWER))
-)
-SELECT_SAVED_PARTNERS = select(SAVED_CANDIDATES, SavedPartner.created_at).join(
-    SavedPartner, IS_SAVED_BY_VIEWER & (SavedPartner.partner_id == SAVED_CANDIDATES.c.id)
+SELECT_SAVED_PARTNERS = SELECT_PARTNERS.add_columns(SavedPartner.created_at).join(
+    SavedPartner, IS_SAVED_BY_VIEWER
 )
 
 

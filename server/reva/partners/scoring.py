@@ -8,12 +8,10 @@ from sqlalchemy import (
     ColumnElement,
     Double,
     Integer,
-    Subquery,
     Text,
     bindparam,
     case,
     cast,
-    exists,
     func,
     literal,
     select,
@@ -22,12 +20,11 @@ from sqlalchemy.dialects.postgresql import INT4MULTIRANGE
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings.queries import VIEWER_ID
-from reva.partners.models import SavedPartner
-from reva.users.availability import convert_to_blocks
+from reva.users.availability import MINUTES_PER_MASK_BIT, convert_to_blocks, convert_to_mask
 from reva.users.cities import CITIES_BY_ID
 from reva.users.errors import ProfileIncompleteError
 from reva.users.models import Style, User, UserState
-from reva.users.players import build_block_condition
+from reva.users.players import select_blocked_ids
 
 LEVEL_WEIGHT = 0.4
 AVAILABILITY_WEIGHT = 0.3
@@ -43,6 +40,7 @@ SCORE_SCALE = 1e9
 VIEWER_LEVEL = bindparam("viewer_level_tenths", type_=Integer())
 VIEWER_STYLE = bindparam("viewer_style", type_=User.style.type)
 VIEWER_RANGES = bindparam("viewer_ranges", type_=INT4MULTIRANGE())
+VIEWER_MASK = bindparam("viewer_mask", type_=User.availability_mask.type)
 VIEWER_MINUTES = bindparam("viewer_minutes", type_=Double[float]())
 VIEWER_LAT = bindparam("viewer_lat", type_=Double[float]())
 VIEWER_LNG = bindparam("viewer_lng", type_=Double[float]())
@@ -63,7 +61,7 @@ IS_VISIBLE_PLAYER = (
     (User.state == UserState.ACTIVE)
     & (User.display_name != "")
     & User.home_city.is_not(None)
-    & ~build_block_condition(VIEWER_ID, User.id)
+    & User.id.not_in(select_blocked_ids(VIEWER_ID))
 )
 IS_CANDIDATE = IS_VISIBLE_PLAYER & User.is_discoverable & (User.id != VIEWER_ID)
 
@@ -84,83 +82,61 @@ STYLE_FIT = case(
     ((User.style == Style.BALANCED) | (VIEWER_STYLE == Style.BALANCED), 0.5),
     else_=0.0,
 )
-# The part of the score that is cheap to compute for every player.
-BASE_SCORE = LEVEL_WEIGHT * LEVEL_FIT + STYLE_WEIGHT * STYLE_FIT
 
 LATITUDE_FACTOR = func.cos(func.radians(LAT)) * func.cos(func.radians(VIEWER_LAT))
 HALF_CHORD = func.sqrt(
     build_haversine(LAT - VIEWER_LAT) + build_haversine(LNG - VIEWER_LNG) * LATITUDE_FACTOR
 )
 DISTANCE_KM = 2 * EARTH_RADIUS_KM * func.asin(func.least(HALF_CHORD, 1.0), type_=Double)
+DISTANCE_FIT = build_closeness(DISTANCE_KM, MAX_DISTANCE_KM)
 
 SHARED_RANGES = User.availability_ranges.intersection(VIEWER_RANGES)
 SHARED_RANGE = func.unnest(SHARED_RANGES).column_valued("shared_range")
-SHARED_MINUTES = (
-    select(func.coalesce(func.sum(func.upper(SHARED_RANGE) - func.lower(SHARED_RANGE)), 0))
+# Counting bits is several times faster than summing ranges, but either mask can be NULL.
+SHARED_MINUTES = func.coalesce(
+    func.bit_count(User.availability_mask.bitwise_and(VIEWER_MASK)) * MINUTES_PER_MASK_BIT,
+    select(func.sum(func.upper(SHARED_RANGE) - func.lower(SHARED_RANGE)))
     .correlate(User)
-    .scalar_subquery()
+    .scalar_subquery(),
+    0,
 )
+AVAILABILITY_FIT = cast(SHARED_MINUTES, Double) / func.greatest(VIEWER_MINUTES, 1.0, type_=Double)
 
-SELECT_VIEWER = (
-    select(User.level_tenths, User.style, User.availability_ranges, LAT, LNG)
-    .join(CITIES, CITIES.c.id == User.home_city)
-    .where(User.id == VIEWER_ID)
+WEIGHTED_SUM = (
+    LEVEL_WEIGHT * LEVEL_FIT
+    + AVAILABILITY_WEIGHT * AVAILABILITY_FIT
+    + STYLE_WEIGHT * STYLE_FIT
+    + DISTANCE_WEIGHT * DISTANCE_FIT
 )
-SELECT_CANDIDATES = (
-    select(
-        User.id,
-        User.display_name,
-        User.level_tenths,
-        User.side,
-        User.style,
-        LEVEL_FIT.label("level_fit"),
-        STYLE_FIT.label("style_fit"),
-        BASE_SCORE.label("base_score"),
-        SHARED_RANGES.label("shared_ranges"),
-        SHARED_MINUTES.label("shared_minutes"),
-        DISTANCE_KM.label("distance_km"),
-    )
+SCORE = func.round(WEIGHTED_SUM * SCORE_SCALE, type_=Double) / SCORE_SCALE
+
+SELECT_SCORES = (
+    select(User.id, SCORE.label("score"))
     .join(CITIES, CITIES.c.id == User.home_city)
     .where(IS_CANDIDATE)
 )
-
-
-def build_scored_candidates(condition: ColumnElement[bool]) -> Subquery:
-    """Return the candidates that meet `condition`, each with its score and the score's terms."""
-    # OFFSET 0 stops PostgreSQL from inlining the subquery and computing a term once per use.
-    candidates = SELECT_CANDIDATES.where(condition).offset(0).subquery("candidates")
-    availability_fit = cast(candidates.c.shared_minutes, Double) / func.greatest(
-        VIEWER_MINUTES, 1.0, type_=Double
+SELECT_VIEWER_PARAMETERS = (
+    select(
+        User.id.label(VIEWER_ID.key),
+        User.level_tenths.label(VIEWER_LEVEL.key),
+        User.style.label(VIEWER_STYLE.key),
+        User.availability_ranges.label(VIEWER_RANGES.key),
+        LAT.label(VIEWER_LAT.key),
+        LNG.label(VIEWER_LNG.key),
     )
-    distance_fit = build_closeness(candidates.c.distance_km, MAX_DISTANCE_KM)
-    score = (
-        candidates.c.base_score
-        + AVAILABILITY_WEIGHT * availability_fit
-        + DISTANCE_WEIGHT * distance_fit
-    )
-    is_saved = exists().where(
-        SavedPartner.user_id == VIEWER_ID, SavedPartner.partner_id == candidates.c.id
-    )
-    return select(
-        candidates,
-        availability_fit.label("availability_fit"),
-        distance_fit.label("distance_fit"),
-        (func.round(score * SCORE_SCALE, type_=Double) / SCORE_SCALE).label("score"),
-        is_saved.label("is_saved"),
-    ).subquery("scored_candidates")
+    .join(CITIES, CITIES.c.id == User.home_city)
+    .where(User.id == VIEWER_ID)
+)
 
 
 async def load_viewer_parameters(session: AsyncSession, viewer_id: UUID) -> dict[str, object]:
-    row = (await session.execute(SELECT_VIEWER, {"viewer_id": viewer_id})).one_or_none()
-    if row is None:
+    result = await session.execute(SELECT_VIEWER_PARAMETERS, {"viewer_id": viewer_id})
+    viewer = result.one_or_none()
+    if viewer is None:
         raise ProfileIncompleteError
-    level_tenths, style, ranges, lat, lng = row
+    ranges = viewer.viewer_ranges
     return {
-        "viewer_id": viewer_id,
-        "viewer_level_tenths": level_tenths,
-        "viewer_style": style,
-        "viewer_ranges": ranges,
+        **viewer._asdict(),
+        "viewer_mask": convert_to_mask(ranges),
         "viewer_minutes": sum(block.duration_min for block in convert_to_blocks(ranges)),
-        "viewer_lat": lat,
-        "viewer_lng": lng,
     }

@@ -2,12 +2,13 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy.dialects.postgresql import Range
+from sqlalchemy.dialects.postgresql import BitString, Range
 
 from reva.core.clock import MINUTES_PER_DAY
 from reva.users.schemas import AvailabilityBlock
 
 MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
+MINUTES_PER_MASK_BIT = 15
 
 
 def convert_to_week_ranges(blocks: Iterable[AvailabilityBlock]) -> list[Range[int]]:
@@ -20,6 +21,18 @@ def convert_to_week_ranges(blocks: Iterable[AvailabilityBlock]) -> list[Range[in
         if end > MINUTES_PER_WEEK:
             ranges.append(Range(0, end - MINUTES_PER_WEEK))
     return ranges
+
+
+def convert_to_mask(ranges: Iterable[Range[int]]) -> BitString | None:
+    """Return one bit per quarter hour of the week, or None if that would not be exact."""
+    mask = 0
+    for week_range in ranges:
+        start, end = week_range.lower or 0, week_range.upper or 0
+        if start % MINUTES_PER_MASK_BIT or end % MINUTES_PER_MASK_BIT:
+            return None
+        for bit_index in range(start // MINUTES_PER_MASK_BIT, end // MINUTES_PER_MASK_BIT):
+            mask |= 1 << bit_index
+    return BitString.from_int(mask, MINUTES_PER_WEEK // MINUTES_PER_MASK_BIT)
 
 
 def convert_to_blocks(ranges: Iterable[Range[int]]) -> list[AvailabilityBlock]:

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
-from sqlalchemy.dialects.postgresql import INT4MULTIRANGE, JSONB, Range
+from sqlalchemy.dialects.postgresql import BIT, INT4MULTIRANGE, JSONB, BitString, Range
 from sqlalchemy.orm import Mapped, mapped_column
 
 from reva.core.database import Base, Entity
@@ -50,12 +50,16 @@ class User(Entity):
     availability_ranges: Mapped[list[Range[int]]] = mapped_column(
         INT4MULTIRANGE, server_default="{}", deferred=True, deferred_raiseload=True
     )
+    # The same with one bit per quarter hour, or None if a block starts or ends within one.
+    availability_mask: Mapped[BitString | None] = mapped_column(
+        BIT(varying=True), deferred=True, deferred_raiseload=True
+    )
     home_city: Mapped[str | None]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     language: Mapped[Language]
     # None turns game reminders off.
-    game_reminder_min: Mapped[int | None] = mapped_column(default=120)
+    game_reminder_min: Mapped[int | None] = mapped_column(default=120, index=True)
     payment_reminders: Mapped[bool] = mapped_column(default=True)
     is_discoverable: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]

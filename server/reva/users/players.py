@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, select
+from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, exists, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.core.sql_json import build_json_object
@@ -28,6 +28,14 @@ def build_block_condition(
     """Return a condition that is true if either user has blocked the other."""
     return exists().where(Block.blocker_id == user_id, Block.blocked_id == other_id) | (
         exists().where(Block.blocked_id == user_id, Block.blocker_id == other_id)
+    )
+
+
+def select_blocked_ids(user_id: SQLColumnExpression[UUID]) -> CompoundSelect[UUID]:
+    """Select everyone with a block to or from the user. A scan evaluates this only once."""
+    return union_all(
+        select(Block.blocked_id).where(Block.blocker_id == user_id),
+        select(Block.blocker_id).where(Block.blocked_id == user_id),
     )
 
 

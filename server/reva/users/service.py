@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.core.errors import InvalidFieldsError
 from reva.users import schemas
-from reva.users.availability import convert_to_week_ranges
+from reva.users.availability import convert_to_mask, convert_to_week_ranges
 from reva.users.errors import ProfileIncompleteError
 from reva.users.levels import convert_to_level, convert_to_tenths
 from reva.users.models import User
@@ -34,6 +34,7 @@ def apply_profile_update(user: User, update: schemas.ProfileUpdate) -> None:
     if update.availability is not None:
         user.availability = [block.model_dump() for block in update.availability]
         user.availability_ranges = convert_to_week_ranges(update.availability)
+        user.availability_mask = convert_to_mask(user.availability_ranges)
     if update.notify_prefs is not None:
         user.game_reminder_min = update.notify_prefs.game_reminder_min
         user.payment_reminders = update.notify_prefs.payment_reminders

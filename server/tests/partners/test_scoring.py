@@ -72,6 +72,8 @@ OVERLAP_CASES = {
     "viewer has more": ([(MONDAY, 8, 23)], [(MONDAY, 18, 20)], 2 / 15),
     "adjacent blocks": ([(MONDAY, 18, 20)], [(MONDAY, 20, 22)], 0),
     "one minute": ([(MONDAY, 18, 20)], [(MONDAY, 20 - 1 / 60, 22)], 1 / 120),
+    "viewer starts at 18:10": ([(MONDAY, 18 + 1 / 6, 20)], [(MONDAY, 17, 19)], 50 / 110),
+    "both change at 18:10": ([(MONDAY, 18 + 1 / 6, 20)], [(MONDAY, 17, 18 + 1 / 6)], 0),
     "different weekday": ([(MONDAY, 18, 22)], [(TUESDAY, 18, 22)], 0),
     "past midnight": ([(MONDAY, 22, 2)], [(TUESDAY, 1, 5)], 1 / 4),
     "end above 1440": ([(MONDAY, 22, 26)], [(TUESDAY, 1, 5)], 1 / 4),

@@ -228,6 +228,7 @@ def upgrade() -> None:
         sa.Column(
             "availability_ranges", postgresql.INT4MULTIRANGE(), server_default="{}", nullable=False
         ),
+        sa.Column("availability_mask", postgresql.BIT(varying=True), nullable=True),
         sa.Column("home_city", sa.Text(), nullable=True),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
@@ -243,6 +244,9 @@ def upgrade() -> None:
         sa.CheckConstraint("level_tenths BETWEEN 10 AND 70", name=op.f("ck_users_level_range")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_index(
+        op.f("ix_users_game_reminder_min"), "users", ["game_reminder_min"], unique=False
     )
     op.create_table(
         "verification_codes",
@@ -1164,6 +1168,7 @@ def downgrade() -> None:
     op.drop_table("availability_versions")
     op.drop_table("apple_accounts")
     op.drop_table("verification_codes")
+    op.drop_index(op.f("ix_users_game_reminder_min"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_slots_start"), table_name="slots")
     op.drop_index(op.f("ix_slots_court_id_start"), table_name="slots")
