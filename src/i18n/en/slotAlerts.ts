@@ -1,3 +1,25 @@
 export const slotAlerts = {
-  errors: {},
+  title: 'Slot alerts',
+  create: 'Alert me',
+  active: 'Alert on',
+  sheetTitle: 'Get an alert',
+  explanation: 'We’ll tell you once, as soon as a court frees up. It isn’t held, so book quickly.',
+  anyCourt: 'Any court',
+  noClub: 'Pick at least one club',
+  pushPrompt: 'So that you hear in time, even when Reva is closed.',
+  confirm: 'Set alert',
+  created: 'Alert set. We’ll tell you if a court frees up.',
+  manage: 'Manage my alerts',
+  usage:
+    '{{used}} of {{limit}} alerts in use. An alert ends once it has notified you, or when its time passes.',
+  delete: 'Delete the alert for {{clubs}}, {{date}}',
+  deleted: 'Alert deleted',
+  emptyTitle: 'No alerts',
+  emptyMessage: 'Tap “Alert me” on a booked time, and we’ll tell you if it frees up.',
+  findCourt: 'Find a court',
+  errors: {
+    too_many_slot_alerts: 'You can have up to 10 alerts. Delete one to add another.',
+    slot_already_free: 'A court is free at that time right now. Close this to book it.',
+    alert_window_ended: 'That time has already passed.',
+  },
 };

@@ -1,0 +1,14 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Club } from '@/api/generated';
+import { getClubOptions, listClubsOptions } from '@/api/generated/@tanstack/react-query.gen';
+
+/** Starts from the cached club list, so a club opens at once and also offline. */
+export function useClub(id: string): UseQueryResult<Club> {
+  const listState = useQueryClient().getQueryState(listClubsOptions().queryKey);
+  return useQuery({
+    ...getClubOptions({ path: { id } }),
+    initialData: listState?.data?.items.find((club) => club.id === id),
+    initialDataUpdatedAt: listState?.dataUpdatedAt,
+  });
+}
