@@ -1,9 +1,11 @@
 import type { LiveEvent } from '@/api/generated';
 
+const NORMAL_CLOSE_CODE = 1000;
+
 export class FakeSocket {
   isSubscribed = false;
   onopen: (() => void) | null = null;
-  onclose: (() => void) | null = null;
+  onclose: ((event: { code: number }) => void) | null = null;
   onmessage: ((message: { data: string }) => void) | null = null;
 
   constructor(
@@ -22,8 +24,8 @@ export class FakeSocket {
     this.onmessage?.({ data: JSON.stringify(event) });
   }
 
-  close(): void {
+  close(code = NORMAL_CLOSE_CODE): void {
     this.isSubscribed = false;
-    this.onclose?.();
+    this.onclose?.({ code });
   }
 }

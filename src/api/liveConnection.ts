@@ -6,17 +6,19 @@ import { zLiveEvent } from './generated/zod.gen';
 
 const FIRST_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
+const ACCESS_LOST_CLOSE_CODES = [4401, 4404];
 
 interface LiveHandlers {
   onEvent: (event: LiveEvent) => void;
   onDisconnect: () => void;
+  onAccessLost: () => void;
 }
 
 /** Keeps a socket to `path` open until the returned function is called. */
 export function openLiveConnection(
   server: ServerConnection,
   path: string,
-  { onEvent, onDisconnect }: LiveHandlers,
+  { onEvent, onDisconnect, onAccessLost }: LiveHandlers,
 ): Unsubscribe {
   let socket: LiveSocket;
   let reconnectTimer: ReturnType<typeof setTimeout>;
@@ -31,8 +33,9 @@ export function openLiveConnection(
       const event = zLiveEvent.safeParse(JSON.parse(message.data));
       if (event.success) onEvent(event.data);
     };
-    socket.onclose = () => {
+    socket.onclose = ({ code }) => {
       onDisconnect();
+      if (ACCESS_LOST_CLOSE_CODES.includes(code)) onAccessLost();
       // The jitter spreads out the reconnections after a server restart.
       reconnectTimer = setTimeout(connectSocket, reconnectDelayMs * (0.5 + Math.random() / 2));
       reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);

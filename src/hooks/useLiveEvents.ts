@@ -40,6 +40,7 @@ export function useLiveEvents(path: string, { onEvent, refetch }: LiveOptions): 
     return openLiveConnection(server, path, {
       onEvent: (event) => handleEvent(event),
       onDisconnect: () => setIsLive(false),
+      onAccessLost: () => refetchData(),
     });
   }, [isActive, path, server]);
 
