@@ -22,7 +22,7 @@ FONT_PATH = (
 )
 
 WEST, SOUTH, EAST, NORTH = 34.2, 29.4, 35.9, 33.4
-DATA_BOUNDS = (20, 15, 50, 48)
+DATA_BOUNDS = (28, 22, 42, 40)
 ZOOM_LEVELS = range(6, 12)
 TILE_POINTS = 256
 TILE_PIXELS = 512
@@ -81,12 +81,15 @@ def load_layers(data_directory: Path) -> list[Layer]:
     sea = shapely.box(*DATA_BOUNDS).difference(
         shapely.union_all(shapely.make_valid(land.geometries))
     )
-    urban = load_shapes(data_directory / "natural_earth/cultural/ne_10m_urban_areas.shp")
-    urban_on_land = shapely.STRtree(shapely.get_parts(shapely.difference(urban.geometries, sea)))
-    roads = load_shapes(data_directory / "natural_earth/cultural/ne_10m_roads.shp")
+
+    def load_land_shapes(name: str) -> shapely.STRtree:
+        shapes = load_shapes(data_directory / f"natural_earth/cultural/ne_10m_{name}.shp")
+        return shapely.STRtree(shapely.get_parts(shapely.difference(shapes.geometries, sea)))
+
+    roads = load_land_shapes("roads")
     return [
         Layer(land, LAND),
-        Layer(urban_on_land, URBAN),
+        Layer(load_land_shapes("urban_areas"), URBAN),
         Layer(load_shapes(data_directory / "gshhs/f/GSHHS_f_L2.shp"), WATER),
         Layer(roads, ROAD_EDGE, line_width=14),
         Layer(roads, ROAD, line_width=8),
