@@ -3,7 +3,6 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
-from reva.club_api.clip_router import MAX_BODY_BYTES_BY_PATH
 from reva.core.database import Database
 from reva.core.error_handlers import register_error_handlers
 from reva.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
@@ -29,7 +28,7 @@ def create_app(settings: Settings, services: Services, jobs: Sequence[Job] = JOB
     app = FastAPI(lifespan=run_background_tasks, openapi_url=None)
     app.state.runtime = runtime
     app.state.live_hub = live_hub
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestContextMiddleware, clock=services.clock)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -2,10 +2,11 @@
 
 Every transaction takes its row locks in this order, skipping the ones it does not need:
 
-1. users, by ascending id
-2. bookings or activities, by ascending id
-3. payments, then refunds
-4. availability_versions, by ascending club id
+1. the result that is confirmed or disputed
+2. users, by ascending id
+3. bookings, then activities, each by ascending id
+4. payments, then refunds
+5. availability_versions, by ascending club id
 
 No lock is held during a call to an outside service.
 """

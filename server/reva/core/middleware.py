@@ -1,6 +1,5 @@
 import secrets
 import time
-from collections.abc import Mapping
 
 import structlog
 from starlette.datastructures import Headers, MutableHeaders
@@ -12,6 +11,7 @@ from reva.core.clock import Clock
 logger = structlog.get_logger()
 
 MAX_BODY_BYTES = 64 * 1024
+BODY_LIMIT_SCOPE_KEY = "reva.max_body_bytes"
 
 
 class RequestContextMiddleware:
@@ -54,24 +54,28 @@ class RequestContextMiddleware:
             )
 
 
+def set_body_limit(scope: Scope, max_bytes: int) -> None:
+    """Replace MAX_BODY_BYTES for one request, before its route reads the body."""
+    scope[BODY_LIMIT_SCOPE_KEY] = max_bytes
+
+
 class BodyLimitMiddleware:
-    """Answer 413 as soon as a body's declared or received size exceeds its path's limit.
+    """Answer 413 as soon as a body's declared or received size exceeds the limit.
 
     Starlette's own limit answers in plain text, and clients expect every error as JSON.
     """
 
-    def __init__(self, app: ASGIApp, max_bytes_by_path: Mapping[str, int]) -> None:
+    def __init__(self, app: ASGIApp) -> None:
         self.app = app
-        self.max_bytes_by_path = max_bytes_by_path
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        max_bytes = self.max_bytes_by_path.get(scope["path"], MAX_BODY_BYTES)
         received_bytes = 0
 
         def check_size(byte_count: int) -> None:
+            max_bytes = scope.get(BODY_LIMIT_SCOPE_KEY, MAX_BODY_BYTES)
             # FastAPI turns any other exception type into a 400 while it reads a body.
             if byte_count > max_bytes:
                 raise HTTPException(413, f"The request body exceeds {max_bytes} bytes")

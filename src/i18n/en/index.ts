@@ -62,6 +62,7 @@ export const en = {
     ...bookingChanges.errors,
     ...chat.errors,
     ...clips.errors,
+    ...clips.errors,
     ...games.errors,
     ...moderation.errors,
     ...notifications.errors,

@@ -285,6 +285,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "club_api_keys",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_club_api_keys_club_id")),
+        sa.PrimaryKeyConstraint("club_id", name=op.f("pk_club_api_keys")),
+        sa.UniqueConstraint("key_hash", name=op.f("uq_club_api_keys_key_hash")),
+    )
+    op.create_table(
         "courts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -836,6 +844,16 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "clips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["booking_id"], ["bookings.id"], name=op.f("fk_clips_booking_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clips")),
+    )
+    op.create_index(op.f("ix_clips_booking_id"), "clips", ["booking_id"], unique=False)
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -1088,6 +1106,8 @@ def downgrade() -> None:
     op.drop_table("read_markers")
     op.drop_index(op.f("ix_messages_booking_id_sequence_number"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_clips_booking_id"), table_name="clips")
+    op.drop_table("clips")
     op.drop_table("tournament_matches")
     op.drop_index(op.f("ix_slot_alerts_window_end"), table_name="slot_alerts")
     op.drop_index(op.f("ix_slot_alerts_user_id"), table_name="slot_alerts")
@@ -1163,6 +1183,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_courts_facility_use_id"), table_name="courts")
     op.drop_index(op.f("ix_courts_club_id"), table_name="courts")
     op.drop_table("courts")
+    op.drop_table("club_api_keys")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_table("availability_versions")

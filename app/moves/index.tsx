@@ -1,0 +1,2 @@
+export { MyMovesScreen as default } from '@/features/clips/MyMovesScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/components/RouteErrorBoundary';
