@@ -2,6 +2,7 @@ from typing import NamedTuple
 
 from dev.sample_data.bookings import create_sample_booking
 from dev.sample_data.context import SampleContext
+from reva.partners.saved import save_partner
 
 
 class SampleGame(NamedTuple):
@@ -30,3 +31,7 @@ async def load_games(context: SampleContext) -> None:
         await create_sample_booking(
             context, game.club_name, start, game.first_names, level_range=game.level_range
         )
+    user_ids = context.user_ids_by_first_name
+    async with context.runtime.database.begin_transaction() as session:
+        for first_name in ("Shir", "Ron"):
+            await save_partner(session, user_ids["Noa"], user_ids[first_name], context.now)

@@ -1,0 +1,2 @@
+export { PlayScreen as default } from '@/features/games/PlayScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/components/RouteErrorBoundary';

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { setBookingDraft } from '@/stores/bookingDraft';
+
+import { GameList, useGames } from './GameList';
+
+function createGameAtClub(): void {
+  setBookingDraft({ visibility: 'open', invitees: [] });
+  router.setParams({ section: 'book' });
+}
+
+export function ClubGamesList({ clubId }: { clubId: string }): ReactElement {
+  const query = useGames({ clubId: [clubId] });
+  return <GameList query={query} clubId={clubId} onCreate={createGameAtClub} />;
+}
