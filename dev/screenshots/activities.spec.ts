@@ -25,7 +25,10 @@ test('the list of activities', async ({ preview, server }) => {
   await preview.captureScreen('activities-no-matches');
 
   const { id } = await findActivity(noa, 'Try Padel');
-  for (const [name, route] of Object.entries({ activities: LIST_ROUTE, activity: `/activities/${id}` })) {
+  for (const [name, route] of Object.entries({
+    activities: LIST_ROUTE,
+    activity: `/activities/${id}`,
+  })) {
     await preview.breakApi(/^\/activities/, 'error');
     await preview.openApp(route, noa);
     await preview.captureScreen(`${name}-error`);

@@ -7,7 +7,7 @@ import type { ApiPlayer } from '../testServer/ApiPlayer';
 import { SAMPLE_PHONES } from '../testServer/TestServer';
 
 const LONG_NAME = 'Alexandrina Bat-Sheva Rosenblum-Mizrahis';
-const TOP_SEED_PHONE = '052-555-0109';
+const MAYA_PHONE = '052-555-0107';
 
 /** Enters a win for `player` in each of their matches that can be played. */
 async function winReadyMatches({ client, user }: ApiPlayer, activityId: string): Promise<void> {
@@ -18,7 +18,10 @@ async function winReadyMatches({ client, user }: ApiPlayer, activityId: string):
     const teamA = teams.find((team) => team.includes(user.id));
     const teamB = teams.find((team) => team !== teamA && team.length > 0);
     if (!teamA || !teamB) continue;
-    const sets = [{ a: 6, b: 4 }, { a: 7, b: 5 }];
+    const sets = [
+      { a: 6, b: 4 },
+      { a: 7, b: 5 },
+    ];
     await submitResult({ client, body: { matchId: id, teamA, teamB, sets, winner: 'A' } });
   }
 }
@@ -60,10 +63,12 @@ test('the bracket', async ({ preview, server }) => {
   await preview.captureScreen('tournament-pairs-offline');
   await preview.setOffline(false);
 
-  await winReadyMatches(await server.signIn(TOP_SEED_PHONE), id);
-  await winReadyMatches(noa, id);
+  const maya = await server.signIn(MAYA_PHONE);
+  for (const winner of [noa, maya, noa]) await winReadyMatches(winner, id);
   await preview.openApp(`/activities/${id}`, noa);
-  await preview.page.getByText(t('tournaments.rounds.final'), { exact: true }).scrollIntoViewIfNeeded();
+  await preview.page
+    .getByText(t('tournaments.rounds.final'), { exact: true })
+    .scrollIntoViewIfNeeded();
   await preview.captureScreen('tournament-champion');
 
   const emptyTournament = await findActivity(noa, 'Carmel Social Cup');

@@ -1,4 +1,9 @@
-import { type Activity, createRegistration, listActivities, setTournamentPartner } from '@/api/generated';
+import {
+  type Activity,
+  createRegistration,
+  listActivities,
+  setTournamentPartner,
+} from '@/api/generated';
 
 import type { ApiPlayer } from './ApiPlayer';
 
@@ -16,6 +21,10 @@ export async function registerAndPay(player: ApiPlayer, { id }: Activity): Promi
   await player.payWithCardForm({ registrationId: data.id, expectedAmountAgorot: data.feeAgorot });
 }
 
-export async function choosePartner({ client }: ApiPlayer, { id }: Activity, partner: ApiPlayer): Promise<void> {
+export async function choosePartner(
+  { client }: ApiPlayer,
+  { id }: Activity,
+  partner: ApiPlayer,
+): Promise<void> {
   await setTournamentPartner({ client, path: { id }, body: { partnerId: partner.user.id } });
 }

@@ -43,7 +43,9 @@ describe('the list', () => {
 
     await pressControl('My level');
 
-    await waitFor(() => expect(server.listRequests('GET /activities').at(-1).query).toEqual({ level: '3.6' }));
+    await waitFor(() =>
+      expect(server.listRequests('GET /activities').at(-1).query).toEqual({ level: '3.6' }),
+    );
   });
 
   test('clears filters that match nothing', async () => {
@@ -99,7 +101,10 @@ describe('registering', () => {
   });
 
   test('offers no payment after the hold has expired', async () => {
-    const registration = buildRegistration({ state: 'cancelled', cancellationReason: 'hold_expired' });
+    const registration = buildRegistration({
+      state: 'cancelled',
+      cancellationReason: 'hold_expired',
+    });
     server.setResponse(`GET ${ACTIVITY_PATH}`, buildActivity({ registration }));
 
     await renderScreen(server, `${ACTIVITY_PATH}/pay`);
@@ -121,7 +126,10 @@ describe('the detail', () => {
   test('shows the refund after a cancellation by the club', async () => {
     const cancellation = { state: 'cancelled', cancellationReason: 'cancelled_by_club' };
 
-    await renderActivity({ ...cancellation, registration: buildRegistration({ ...cancellation, refundAgorot: 9000 }) });
+    await renderActivity({
+      ...cancellation,
+      registration: buildRegistration({ ...cancellation, refundAgorot: 9000 }),
+    });
 
     expect(await findText('Cancelled by the club')).toBeOnTheScreen();
     expect(await findText('Your refund is ₪90.00')).toBeOnTheScreen();

@@ -18,7 +18,11 @@ const ACTIVITY_PATH = `/activities/${ACTIVITY_ID}`;
 let server;
 
 function renderTournament(overrides) {
-  const activity = buildActivity({ type: 'tournament', registration: buildRegistration(), ...overrides });
+  const activity = buildActivity({
+    type: 'tournament',
+    registration: buildRegistration(),
+    ...overrides,
+  });
   server.setResponse(`GET ${ACTIVITY_PATH}`, activity);
   return renderScreen(server, ACTIVITY_PATH);
 }
@@ -97,7 +101,9 @@ describe('the bracket', () => {
   test('shows a bye', async () => {
     await renderBracket();
 
-    expect(await screen.findByLabelText(matchText('Maya, Shir advance with a bye'))).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(matchText('Maya, Shir advance with a bye')),
+    ).toBeOnTheScreen();
   });
 
   test('names the next opponents', async () => {

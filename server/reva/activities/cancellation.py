@@ -5,10 +5,14 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.activities.errors import RegistrationCancelledError
-from reva.activities.lifecycle import close_registration, lock_activity_rows, lock_registration
+from reva.activities.lifecycle import (
+    clear_partner_choices,
+    close_registration,
+    lock_activity_rows,
+    lock_registration,
+)
 from reva.activities.models import Activity, ActivityState, Registration, RegistrationState
 from reva.activities.notifications import (
-    PARTNER_WITHDREW,
     REGISTRATION_CANCELLED_BY_CLUB,
     ActivityTemplate,
     notify_participants,
@@ -68,14 +72,9 @@ async def cancel_registration_by_player(
         raise QuoteChangedError(
             f"expectedRefundAgorot must be {quote.refund_agorot}, got {expected_refund_agorot}"
         )
-    await notify_partners(session, activity, registration, now)
+    await release_partners(session, activity, registration, now)
     await close_registration(
-        session,
-        activity,
-        registration,
-        RefundReason.CANCELLED,
-        now,
-        refund_percent=quote.refund_percent,
+        session, registration, RefundReason.CANCELLED, now, refund_percent=quote.refund_percent
     )
 
 
@@ -86,7 +85,7 @@ async def cancel_registration_by_club(
     activity, registration = await lock_registration(session, registration_id, now)
     if registration.state == RegistrationState.CANCELLED:
         return
-    await notify_partners(session, activity, registration, now)
+    await release_partners(session, activity, registration, now)
     await revoke_registration(
         session,
         activity,
@@ -97,16 +96,14 @@ async def cancel_registration_by_club(
     )
 
 
-async def notify_partners(
+async def release_partners(
     session: AsyncSession, activity: Activity, registration: Registration, now: datetime
 ) -> None:
-    """Tell everyone who named the player of `registration` that the player is leaving."""
-    user_ids = [
-        item.user_id
-        for item in activity.active_registrations
-        if item.partner_id == registration.user_id
+    """Clear the choice of everyone who named the player of `registration`."""
+    requests = [
+        item for item in activity.active_registrations if item.partner_id == registration.user_id
     ]
-    await notify_participants(session, activity, user_ids, PARTNER_WITHDREW, now)
+    await clear_partner_choices(session, activity, requests, now)
 
 
 async def revoke_registration(
@@ -118,7 +115,7 @@ async def revoke_registration(
     now: datetime,
 ) -> None:
     """Cancel without the player's request: refund in full and notify. `activity` is locked."""
-    await close_registration(session, activity, registration, reason, now)
+    await close_registration(session, registration, reason, now)
     await notify_participants(
         session,
         activity,

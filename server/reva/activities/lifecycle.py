@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from reva.activities.models import Activity, Registration, RegistrationState
-from reva.activities.notifications import REGISTERED, notify_participants
+from reva.activities.notifications import PARTNER_WITHDREW, REGISTERED, notify_participants
 from reva.availability.versions import increment_availability_version
 from reva.clubs.rules import compute_refund
 from reva.core.errors import NotFoundError
@@ -31,9 +31,7 @@ async def lock_activity(session: AsyncSession, activity_id: UUID, now: datetime)
         raise NotFoundError(f"Activity {activity_id} does not exist")
     for registration in activity.registrations:
         if registration.hold_until and registration.hold_until <= now:
-            await close_registration(
-                session, activity, registration, RefundReason.HOLD_EXPIRED, now
-            )
+            await close_registration(session, registration, RefundReason.HOLD_EXPIRED, now)
     return activity
 
 
@@ -63,7 +61,6 @@ async def confirm_registration(
 
 async def close_registration(
     session: AsyncSession,
-    activity: Activity,
     registration: Registration,
     reason: RefundReason,
     now: datetime,
@@ -76,9 +73,6 @@ async def close_registration(
     ledger.refund_amount(registration.id, refund_agorot, reason, now)
     registration.refund_agorot = refund_agorot
     registration.cancellation_reason = reason
-    for other_registration in activity.registrations:
-        if other_registration.partner_id == registration.user_id:
-            other_registration.partner_id = None
     await set_registration_state(session, registration, RegistrationState.CANCELLED)
 
 
@@ -88,3 +82,13 @@ async def set_registration_state(
     registration.change_number = await increment_availability_version(session, registration.club_id)
     registration.state = state
     registration.hold_until = None
+
+
+async def clear_partner_choices(
+    session: AsyncSession, activity: Activity, registrations: Sequence[Registration], now: datetime
+) -> None:
+    """Tell the players of `registrations` that the partner whom they named is unavailable."""
+    for registration in registrations:
+        registration.partner_id = None
+    user_ids = [registration.user_id for registration in registrations]
+    await notify_participants(session, activity, user_ids, PARTNER_WITHDREW, now)

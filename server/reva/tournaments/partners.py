@@ -3,9 +3,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from reva.activities.lifecycle import lock_activity
+from reva.activities.lifecycle import clear_partner_choices, lock_activity
 from reva.activities.models import Activity, ActivityType, Registration, RegistrationState
-from reva.activities.notifications import PARTNER_WITHDREW, notify_participants
+from reva.activities.notifications import notify_participants
 from reva.activities.rules import require_open_registration
 from reva.core.errors import NotFoundError
 from reva.tournaments.errors import NotRegisteredError, PartnerUnavailableError
@@ -28,13 +28,19 @@ async def choose_partner(
     if registration.partner_id == partner_id:
         return
     if previous_partner := find_mutual_partner(activity, registration):
-        await notify_participants(
-            session, activity, [previous_partner.user_id], PARTNER_WITHDREW, now
-        )
+        await clear_partner_choices(session, activity, [previous_partner], now)
     if partner_id:
         partner = await get_available_partner(session, activity, user_id, partner_id)
         await notify_partner(session, activity, user_id, partner, now)
     registration.partner_id = partner_id
+    if find_mutual_partner(activity, registration):
+        pair_ids = {user_id, partner_id}
+        other_requests = [
+            item
+            for item in activity.active_registrations
+            if item.partner_id in pair_ids and item.user_id not in pair_ids
+        ]
+        await clear_partner_choices(session, activity, other_requests, now)
 
 
 def find_paid_registration(activity: Activity, user_id: UUID) -> Registration | None:

@@ -70,6 +70,15 @@ async def test_leaving_pair_notifies_partner(tournament, entrants, runtime):
     assert "Your partner is no longer available" in titles
 
 
+async def test_new_pair_clears_other_requests_to_its_players(tournament, entrants):
+    first, second, third = entrants
+    await request_partner(third, tournament, first)
+
+    await form_pair(tournament, first, second)
+
+    assert (await get_registration(third, tournament))["partnerId"] is None
+
+
 async def test_cancellation_dissolves_pair(tournament, entrants):
     first, second, _ = entrants
     await form_pair(tournament, first, second)

@@ -50,7 +50,8 @@ export function ActivityActions({ activity, registration }: ActivityActionsProps
       {isRegistrationOpen && (
         <QuickAction
           icon="close-circle"
-          label={t('activities.cancel.action')}
+          label={t('common.cancel')}
+          aria-label={t('activities.cancel.action')}
           isDisabled={!isOnline}
           onPress={() => setIsCancelling(true)}
         />

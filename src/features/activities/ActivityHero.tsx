@@ -18,7 +18,7 @@ export function ActivityHero({ activity }: { activity: Activity }): ReactElement
     registration && registration.state !== 'cancelled' ? registration : activity;
   return (
     <HeroCard>
-      <Row justify="space-between">
+      <Row isWrapping justify="space-between">
         <Text variant="label" color="accent">
           {joinDetails(
             t(`activities.format.${activity.type}.name`),
