@@ -1,4 +1,4 @@
-import type { PlayerSummary, Visibility } from '@/api/generated';
+import type { PhoneInvitee, PlayerSummary, Visibility } from '@/api/generated';
 
 import { createAccountStore } from './createAccountStore';
 
@@ -6,7 +6,9 @@ import { createAccountStore } from './createAccountStore';
 export interface BookingDraft {
   visibility: Visibility;
   invitees: PlayerSummary[];
+  phoneInvitees?: PhoneInvitee[];
   playerCount?: 2 | 4;
+  levelRange?: { levelMin: number; levelMax: number };
 }
 
 export const useBookingDraftStore = createAccountStore<{ draft: BookingDraft | null }>({

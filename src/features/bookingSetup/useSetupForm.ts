@@ -1,6 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import type { BookingRequest, PhoneInvitee, SlotQuote, Visibility } from '@/api/generated';
+import type { BookingRequest, SlotQuote, Visibility } from '@/api/generated';
 import { useProfile } from '@/hooks/useProfile';
 import { type BookingDraft, setBookingDraft, useBookingDraftStore } from '@/stores/bookingDraft';
 
@@ -20,18 +20,12 @@ export interface SetupValues {
 /** Until the user sets `levelRange`, it follows their profile, which may still be loading. */
 type FieldValues = Omit<SetupValues, 'levelRange'> & { levelRange?: LevelRange };
 
-/** The draft, with the choices that only this screen can make. */
-interface SetupDraft extends BookingDraft {
-  phoneInvitees?: PhoneInvitee[];
-  levelRange?: LevelRange;
-}
-
 export interface SetupForm {
   values: SetupValues;
   updateValues: (changes: Partial<SetupValues>) => void;
 }
 
-function readDraft(draft: SetupDraft | null): FieldValues {
+function readDraft(draft: BookingDraft | null): FieldValues {
   if (!draft) return { playerCount: 4, invitees: [], visibility: 'private' };
   const { playerCount = 4, invitees, phoneInvitees = [], visibility, levelRange } = draft;
   return {
@@ -42,7 +36,7 @@ function readDraft(draft: SetupDraft | null): FieldValues {
   };
 }
 
-function buildDraft({ invitees, ...settings }: FieldValues): SetupDraft | null {
+function buildDraft({ invitees, ...settings }: FieldValues): BookingDraft | null {
   if (invitees.length === 0 && settings.visibility === 'private') return null;
   return {
     ...settings,
