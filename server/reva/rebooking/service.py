@@ -5,8 +5,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.availability.schemas import Slot as SlotSchema
-from reva.availability.schemas import SlotState
-from reva.availability.slots import IS_ACTIVE_SLOT_COURT, SLOT_JSON, SLOT_STATE
+from reva.availability.slots import IS_ACTIVE_SLOT_COURT, IS_FREE_SLOT, SLOT_JSON
 from reva.bookings.models import Booking, Share
 from reva.bookings.queries import IS_CURRENT_SEAT, SELECT_VIEWER_BOOKING_IDS
 from reva.clubs.models import Court, Slot
@@ -32,7 +31,7 @@ SELECT_FREE_SLOTS = (
         Slot.duration_min == bindparam("duration_min"),
         Slot.start.between(bindparam("earliest_start"), bindparam("latest_start")),
         Slot.start > bindparam("now"),
-        SLOT_STATE.in_([SlotState.FREE.value]),
+        IS_FREE_SLOT,
     )
     .order_by(Slot.start, Slot.court_id != bindparam("preferred_court_id"), Court.sort_index)
 )

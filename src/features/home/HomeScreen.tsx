@@ -13,6 +13,7 @@ import { Radius } from '@/constants/theme';
 import { useBookingList } from '@/features/myBookings/useBookingList';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { BookAgainSection } from '@/features/rebooking/BookAgainSection';
+import { ResultRequests } from '@/features/results/ResultRequests';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getEndTime } from '@/utils/time';
 
@@ -62,6 +63,7 @@ export function HomeScreen(): ReactElement {
               <UnpaidShareBanners bookings={unpaidQuery.data?.items ?? []} now={now} />
               <HomeQuickActions />
               <ComingUpSection bookings={laterGames} />
+              <ResultRequests />
               {lastGame && <BookAgainSection booking={lastGame} />}
             </ScrollContent>
           );
