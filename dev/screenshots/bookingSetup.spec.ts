@@ -52,9 +52,6 @@ test('booking setup', async ({ page, preview, server }) => {
   await preview.getText(t('errors.landline_phone')).waitFor();
   await preview.captureScreen('booking-setup-bad-number');
 
-  await preview.getControl(t('bookingSetup.checkNumber')).click();
-  await preview.captureScreen('booking-setup-edit-number');
-
   await preview.getControl(t('bookingSetup.removeInvitee')).click();
   await preview.getControl(t('bookingSetup.playerCount', { playerCount: 2 }), 'radio').click();
   await preview.getControl(t('bookingSetup.visibility.open'), 'radio').click();

@@ -16,11 +16,13 @@ import {
   OMER,
 } from '../../../dev/fakeServer/fixtures/core';
 import { createFakeServer, renderScreen } from '../../support/fakeServer';
-import { fillField, findControl, findText, matchText, pressControl } from '../../support/queries';
+import { fillField, findControl, findText, pressControl } from '../../support/queries';
 
 const SLOT = buildSlot();
 const QUOTE_ROUTE = `GET /slots/${SLOT.id}/quote`;
-const BOOKING = buildBooking({ shares: [NOA, null, null, null].map((player) => buildShare(player)) });
+const BOOKING = buildBooking({
+  shares: [NOA, null, null, null].map((player) => buildShare(player)),
+});
 const CONFIRM_LABEL = 'Confirm and pay my share';
 
 let server;
@@ -103,7 +105,9 @@ describe('players', () => {
 
     await pressControl('052-555-0105');
 
-    expect((await confirmBooking()).body.invitees).toEqual([{ label: 'Shir', phone: '052-555-0105' }]);
+    expect((await confirmBooking()).body.invitees).toEqual([
+      { label: 'Shir', phone: '052-555-0105' },
+    ]);
   });
 
   test('asks for the number of a contact without one', async () => {
@@ -139,15 +143,16 @@ describe('players', () => {
     expect(await screen.findByLabelText('Mobile number')).toHaveDisplayValue('052-555');
   });
 
-  test('marks the invitee whose number the server refuses, and keeps the number', async () => {
-    server.setError('POST /bookings', 422, 'landline_phone', { 'invitees.1.phone': 'is a landline' });
+  test('opens the invitee whose number the server refuses, and keeps the number', async () => {
+    server.setError('POST /bookings', 422, 'landline_phone', {
+      'invitees.1.phone': 'is a landline',
+    });
     await renderSetup();
     await pressControl('Invite Omer Katz');
     await typeInvitee('Shir', '03-555-0105');
     await findControl('Shir, ₪62.50');
 
     await confirmBooking();
-    await pressControl('Shir, ₪62.50, Check number');
 
     expect(await screen.findByLabelText('Mobile number')).toHaveDisplayValue('03-555-0105');
     expect(await findText('That is a landline')).toBeOnTheScreen();
@@ -160,7 +165,11 @@ describe('visibility', () => {
 
     await pressControl('Open to players', 'radio');
 
-    expect((await confirmBooking()).body).toMatchObject({ visibility: 'open', levelMin: 3, levelMax: 4 });
+    expect((await confirmBooking()).body).toMatchObject({
+      visibility: 'open',
+      levelMin: 3,
+      levelMax: 4,
+    });
   });
 
   test('stops the lowest level at the highest', async () => {
@@ -276,7 +285,7 @@ describe('confirmation', () => {
     await waitFor(() => expect(server.listRequests(QUOTE_ROUTE)).toHaveLength(4));
     await confirmBooking();
 
-    expect(await screen.findByText(matchText('Pay with'))).toBeOnTheScreen();
+    expect(await findText('Pay with')).toBeOnTheScreen();
   });
 
   test('disables confirmation while offline', async () => {

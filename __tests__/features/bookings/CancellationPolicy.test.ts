@@ -24,8 +24,8 @@ test('lists the tiers that apply in the last 24 hours, the earliest first', () =
 
   expect(describeCancellationPolicy(tiers)).toEqual([
     'Full refund if cancelled more than 24 hours before the start.',
-    '50% back until 12 hours before the start.',
-    '25% back until 1 hour before the start.',
+    '50% back with 12 hours’ notice.',
+    '25% back with 1 hour’s notice.',
     'No refund after that.',
   ]);
 });

@@ -28,7 +28,10 @@ function renderHome(bookingsByScope) {
 }
 
 function buildBookingOnDay(day) {
-  return buildBooking({ id: buildId(day), slot: buildSlot({ start: `2027-01-${day}T${day}:00:00Z` }) });
+  return buildBooking({
+    id: buildId(day),
+    slot: buildSlot({ start: `2027-01-${day}T${day}:00:00Z` }),
+  });
 }
 
 describe('games', () => {
@@ -75,7 +78,7 @@ describe('unpaid shares', () => {
     await renderHome({ unpaid: [buildGuestBooking()] });
 
     expect(await findText('Your share: ₪62.50')).toBeOnTheScreen();
-    expect(queryText('Tuesday’s game · pay by tomorrow, 09:38')).toBeOnTheScreen();
+    expect(queryText('Tuesday’s game · due tomorrow, 09:38')).toBeOnTheScreen();
   });
 
   test('shows a covered share after its game', async () => {

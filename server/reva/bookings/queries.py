@@ -9,13 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.availability.schemas import SlotState
 from reva.bookings import schemas
-from reva.bookings.models import ACTIVE_STATES, Booking, BookingState, SeatState, Share, ShareState
-from reva.bookings.schemas import BookingScope
+from reva.bookings.models import Booking, BookingState, SeatState, Share, ShareState
 from reva.clubs.models import Club, Court
 from reva.clubs.rules import FREE_CANCELLATION_NOTICE
 from reva.clubs.service import CLUB_SUMMARY_JSON, COURT_JSON
 from reva.core.errors import NotFoundError
-from reva.core.pagination import Page, SortKey, build_page, paginate_statement
 from reva.core.settings import Settings
 from reva.core.sql_json import aggregate_json_array, build_json_object, format_json_instant
 from reva.users.models import User
@@ -112,15 +110,14 @@ SELECT_BOOKINGS = (
 SELECT_BOOKING = SELECT_BOOKINGS.where(Booking.id == bindparam("booking_id"))
 
 SELECT_VIEWER_BOOKING_IDS = select(Share.booking_id).where(IS_VIEWER_SEAT, IS_CURRENT_SEAT)
-SELECT_VIEWER_BOOKINGS = SELECT_BOOKINGS.where(Booking.id.in_(SELECT_VIEWER_BOOKING_IDS))
-STATEMENTS_BY_SCOPE = {
-    BookingScope.ALL: SELECT_VIEWER_BOOKINGS,
-    BookingScope.UPCOMING: SELECT_VIEWER_BOOKINGS.where(Booking.state.in_(ACTIVE_STATES)),
-    BookingScope.PAST: SELECT_VIEWER_BOOKINGS.where(Booking.state.not_in(ACTIVE_STATES)),
-    BookingScope.UNPAID: SELECT_BOOKINGS.where(
-        Booking.id.in_(SELECT_VIEWER_BOOKING_IDS.where(Share.due_agorot > 0))
-    ),
-}
+SELECT_VIEWER_BOOKING_ID = SELECT_VIEWER_BOOKING_IDS.where(
+    Share.booking_id == bindparam("booking_id")
+)
+
+
+def build_viewer_parameters(settings: Settings, viewer_id: UUID) -> dict[str, object]:
+    """Return the values of the bind parameters in BOOKING_JSON."""
+    return {"viewer_id": viewer_id, "invitation_url_prefix": f"{settings.public_url}/invite/"}
 
 
 async def read_bookings(
@@ -131,9 +128,8 @@ async def read_bookings(
     **parameters: object,
 ) -> Sequence[schemas.Booking]:
     """Run a statement derived from SELECT_BOOKINGS."""
-    prefix = f"{settings.public_url}/invite/"
     documents = await session.scalars(
-        statement, {"viewer_id": viewer_id, "invitation_url_prefix": prefix, **parameters}
+        statement, build_viewer_parameters(settings, viewer_id) | parameters
     )
     return [schemas.Booking.model_validate(document) for document in documents]
 
@@ -149,26 +145,6 @@ async def read_booking(
 
 
 async def require_booking_access(session: AsyncSession, user_id: UUID, booking_id: UUID) -> None:
-    statement = SELECT_VIEWER_BOOKING_IDS.where(Share.booking_id == booking_id)
-    if await session.scalar(statement, {"viewer_id": user_id}) is None:
+    parameters = {"viewer_id": user_id, "booking_id": booking_id}
+    if await session.scalar(SELECT_VIEWER_BOOKING_ID, parameters) is None:
         raise NotFoundError(f"Booking {booking_id} does not exist")
-
-
-async def list_bookings(
-    session: AsyncSession,
-    settings: Settings,
-    viewer_id: UUID,
-    scope: BookingScope,
-    cursor: str | None,
-    limit: int,
-) -> Page[schemas.Booking]:
-    statement = paginate_statement(
-        STATEMENTS_BY_SCOPE[scope],
-        Booking.start,
-        Booking.id,
-        cursor,
-        limit,
-        is_ascending=scope in (BookingScope.UPCOMING, BookingScope.UNPAID),
-    )
-    bookings = await read_bookings(session, settings, viewer_id, statement)
-    return build_page(bookings, limit, lambda booking: SortKey(booking.slot.start, booking.id))

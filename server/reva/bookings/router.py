@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, WebSocket
+from fastapi import APIRouter, Path, Query, Response, WebSocket
 
 from reva.bookings import creation, invitations, queries, schemas
 from reva.bookings.events import get_booking_topic
+from reva.bookings.listing import render_booking_page
 from reva.bookings.rules import MAX_SEATS
 from reva.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from reva.live.sockets import serve_topic
@@ -40,7 +41,7 @@ async def create_booking(
     return await queries.read_booking(session, runtime.settings, caller.user_id, booking_id)
 
 
-@router.get("/bookings")
+@router.get("/bookings", response_model=Page[schemas.Booking])
 async def list_bookings(
     caller: Caller,
     session: Session,
@@ -48,11 +49,12 @@ async def list_bookings(
     scope: schemas.BookingScope = schemas.BookingScope.ALL,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Page[schemas.Booking]:
+) -> Response:
     """Upcoming and unpaid bookings come soonest first, the other scopes latest first."""
-    return await queries.list_bookings(
+    body = await render_booking_page(
         session, runtime.settings, caller.user_id, scope, cursor, limit
     )
+    return Response(body, media_type="application/json")
 
 
 @router.get("/bookings/{id}")

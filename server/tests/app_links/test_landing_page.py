@@ -2,6 +2,7 @@ import re
 from uuid import UUID
 
 import pytest
+
 from tests.support.activities import create_activity
 
 ENGLISH = {"Accept-Language": "en-GB,en;q=0.9"}

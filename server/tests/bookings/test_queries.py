@@ -33,6 +33,27 @@ async def test_upcoming_bookings_are_paged_soonest_first(factory, player):
     assert (list_ids(page), list_ids(next_page)) == ([first["id"], second["id"]], [third["id"]])
 
 
+async def test_past_bookings_are_paged_latest_first(factory, player, run_jobs):
+    earlier, later = [
+        await player.create_booking(await factory.create_slot(start=SLOT_START + timedelta(days)))
+        for days in (0, 1)
+    ]
+    await run_jobs(at=later["holdUntil"])
+
+    page = await player.get_json("/bookings", scope="past", limit=1)
+    next_page = await player.get_json("/bookings", scope="past", cursor=page["nextCursor"])
+
+    assert (list_ids(page), list_ids(next_page)) == ([later["id"]], [earlier["id"]])
+
+
+async def test_list_item_equals_booking_detail(factory):
+    game = await factory.create_game(player_count=3, paid_count=1)
+
+    page = await game.organiser.get_json("/bookings")
+
+    assert page == {"items": [game.booking], "nextCursor": None}
+
+
 async def test_unpaid_scope_omits_booking_whose_share_is_paid(factory):
     game = await factory.create_game(paid_count=1)
 

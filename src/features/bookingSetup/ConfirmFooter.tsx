@@ -7,9 +7,10 @@ import { FooterBar } from '@/components/FooterBar';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { t } from '@/i18n';
 import { formatMoney } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
 
 import type { BookingSubmission } from './useCreateBooking';
+
+const NON_BREAKING_SEPARATOR = '\u00a0·\u00a0';
 
 interface SubmissionProps {
   quote: SlotQuote;
@@ -48,7 +49,7 @@ export function ConfirmFooter({
 }: SubmissionProps & { onConfirm: () => void }): ReactElement {
   const [ownShareAgorot] = quote.shareAmountsAgorot;
   const label = ownShareAgorot
-    ? joinDetails(t('bookingSetup.confirm'), formatMoney(ownShareAgorot))
+    ? t('bookingSetup.confirm') + NON_BREAKING_SEPARATOR + formatMoney(ownShareAgorot)
     : t('bookingSetup.confirmFree');
   return (
     <FooterBar>

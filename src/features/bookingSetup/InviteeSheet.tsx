@@ -25,7 +25,10 @@ export function InviteeSheet({
   onClose,
 }: InviteeSheetProps): ReactElement {
   return (
-    <Sheet title={isolateName(name)} onClose={onClose}>
+    <Sheet
+      title={'phone' in invitee ? t('bookingSetup.editInvitee') : isolateName(name)}
+      onClose={onClose}
+    >
       {'phone' in invitee ? (
         <PhoneInviteeForm
           initialInvitee={invitee}

@@ -31,10 +31,17 @@ export function PlayersSection({ form, quote, submission }: PlayersSectionProps)
   const { data: profile } = useProfile();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [editedIndex, setEditedIndex] = useState<number>();
+  const [handledError, setHandledError] = useState(submission.error);
   const { invitees, playerCount } = form.values;
   const editedInvitee = editedIndex === undefined ? undefined : invitees[editedIndex];
   const unseatedInvitees = invitees.slice(getSeatedInvitees(form.values).length);
   const invitedUserIds = invitees.flatMap(({ player }) => player?.id ?? []);
+
+  // A refused number opens its invitee's form once, because the seat may be out of view.
+  if (submission.error !== handledError) {
+    setHandledError(submission.error);
+    setEditedIndex(submission.invalidInviteeIndex);
+  }
 
   function closeSheets(): void {
     setIsPickerOpen(false);

@@ -11,10 +11,6 @@ export function findInvitationRoute(booking: Booking, userId: string): string | 
   return token && isActive ? `/invite/${token}` : undefined;
 }
 
-export function openBooking(booking: Booking, userId: string): void {
-  router.push(findInvitationRoute(booking, userId) ?? `/bookings/${booking.id}`);
-}
-
 /** Stacks Payment on the booking's screen, so that every way back from Payment lands there. */
 export function continueToPayment(booking: Booking, userId: string): void {
   router.dismissTo(`/bookings/${booking.id}`);

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Booking } from '@/api/generated';
@@ -8,7 +9,7 @@ import { Column, Row } from '@/components/Layout';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { findInvitationRoute, openBooking } from '@/features/bookings/routes';
+import { findInvitationRoute } from '@/features/bookings/routes';
 import { getAvatarName } from '@/features/bookings/shares';
 import { BookingProgressPill } from '@/features/myBookings/BookingRow';
 import { getLocalized, t } from '@/i18n';
@@ -22,7 +23,7 @@ export function NextGameHero({ booking, now }: { booking: Booking; now: number }
   const startsInMs = Date.parse(slot.start) - now;
   const isSettled = booking.state === 'confirmed' && !findInvitationRoute(booking, userId);
   return (
-    <Touchable onPress={() => openBooking(booking, userId)}>
+    <Touchable onPress={() => router.push(`/bookings/${booking.id}`)}>
       <HeroCard>
         <Row justify="space-between" isWrapping>
           <Text variant="label" color="accent">

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +10,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { CARD_PADDING, Spacing } from '@/constants/theme';
 import { BookingStatePill } from '@/features/bookings/BookingStatePill';
-import { findInvitationRoute, openBooking } from '@/features/bookings/routes';
+import { findInvitationRoute } from '@/features/bookings/routes';
 import { describeOtherPlayers } from '@/features/bookings/shares';
 import { getLocalized, t } from '@/i18n';
 import { useUserId } from '@/stores/session';
@@ -35,7 +36,7 @@ export function BookingProgressPill({ booking }: { booking: Booking }): ReactEle
 export function BookingRow({ booking }: { booking: Booking }): ReactElement {
   const userId = useUserId();
   return (
-    <Touchable onPress={() => openBooking(booking, userId)} style={styles.row}>
+    <Touchable onPress={() => router.push(`/bookings/${booking.id}`)} style={styles.row}>
       <DateTile date={booking.slot.start} />
       <Row isFlexible isWrapping gap="xs">
         <Column style={styles.texts}>

@@ -10,9 +10,10 @@ import { ItemList } from '@/components/ItemList';
 import { Column } from '@/components/Layout';
 import { QueryState } from '@/components/QueryState';
 import { Screen, Toolbar } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { ListSkeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { RegistrationsSection } from '@/features/activities/RegistrationsSection';
 import { t } from '@/i18n';
 import { openTab } from '@/utils/navigation';
 import { formatDate } from '@/utils/time';
@@ -47,11 +48,7 @@ function BookingItem({
   const isFirstOfMonth = !previous || formatDate(previous.slot.start, 'monthYear') !== month;
   return (
     <Column gap="sm">
-      {isFirstOfMonth && (
-        <Text role="heading" variant="label" color="textMuted">
-          {month}
-        </Text>
-      )}
+      {isFirstOfMonth && <SectionHeader title={month} />}
       <ListCard>
         <BookingRow booking={booking} />
       </ListCard>
@@ -77,6 +74,7 @@ export function MyBookingsScreen(): ReactElement {
             key={scope}
             query={query}
             data={bookings}
+            ListHeaderComponent={<RegistrationsSection scope={scope} />}
             ListEmptyComponent={<NoBookings scope={scope} />}
             renderItem={({ item, index }) => (
               <BookingItem booking={item} previous={bookings[index - 1]} />

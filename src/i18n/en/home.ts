@@ -6,7 +6,7 @@ export const home = {
   yourTopUp: 'Your top-up: {{amount}}',
   gameOnWeekday: '{{weekday}}’s game',
   gameOnDate: 'Game on {{date}}',
-  payBy: 'pay by {{deadline}}',
+  payBy: 'due {{deadline}}',
   coveredForYou: 'covered for you',
   pay: 'Pay',
   book: 'Book',

@@ -8,6 +8,7 @@ export const bookingSetup: Translation<typeof english> = {
   getsInvite: 'תישלח הזמנה',
   addPlayer: 'הוספה למשחק',
   checkNumber: 'מספר שגוי',
+  editInvitee: 'עריכת הפרטים',
   openSeatHint: 'אפשר ללחוץ על מקום פנוי כדי להזמין חברים, או לשתף קישור אחרי ההזמנה.',
   invitePlayer: 'להזמין את {{name}}',
   removeInvitee: 'הסרה מהמשחק',

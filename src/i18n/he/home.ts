@@ -9,7 +9,7 @@ export const home: Translation<typeof english> = {
   yourTopUp: 'ההשלמה שלך: {{amount}}',
   gameOnWeekday: 'המשחק ב{{weekday}}',
   gameOnDate: 'המשחק ב־{{date}}',
-  payBy: 'לתשלום עד {{deadline}}',
+  payBy: 'עד {{deadline}}',
   coveredForYou: 'החלק שלך כוסה',
   pay: 'לתשלום',
   book: 'הזמנה',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const rebooking: Translation<typeof english> = {
   bookAgain: 'להזמין שוב',
   playAgain: 'משחקים שוב',
-  timeTaken: 'השעה הזו תפוסה',
+  timeTaken: 'השעה הזו לא פנויה',
   nearestTimes: 'אין מגרש פנוי ב{{club}} במועד הקבוע ({{time}}). אלה השעות הפנויות הקרובות.',
   noNearbyTimes: 'אין מגרש פנוי ב{{club}} במועד הקבוע ({{time}}) או בסמוך לו.',
   courtPrice: '{{price}} למגרש',

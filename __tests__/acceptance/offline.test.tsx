@@ -1,0 +1,60 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { readCache, waitUntilCached } from '../support/cache';
+import { findControl, findText, pressControl, queryText } from '../support/queries';
+import { openApp, server } from '../support/realServer';
+
+let organiser;
+let booking;
+let device;
+
+/** The organiser has seen one booking, on Home only. */
+beforeEach(async () => {
+  organiser = await server.createPlayer('Neta Bar');
+  booking = await organiser.createBooking(await organiser.findFreeSlot({ date: '2027-01-15' }));
+  device = await openApp('/', organiser);
+  await waitUntilCached(device, '"scope":"upcoming"');
+});
+
+async function restartOffline(route, player = undefined) {
+  screen.unmount();
+  device.setOnline(false);
+  await openApp(route, player, device);
+}
+
+test('in airplane mode My bookings loads from the cache, and Book is disabled under the banner', async () => {
+  await restartOffline('/bookings');
+
+  expect(await findText('Yarkon Padel')).toBeOnTheScreen();
+  expect(await findText("You're offline")).toBeOnTheScreen();
+  expect(await findControl('Book a court')).toBeDisabled();
+});
+
+test('a booking that was only seen in a list opens offline', async () => {
+  await restartOffline(`/bookings/${booking.id}`);
+
+  expect(await findText('₪0.00 of ₪250.00 paid')).toBeOnTheScreen();
+});
+
+test('booking is enabled again on reconnect', async () => {
+  await restartOffline('/bookings');
+
+  act(() => device.setOnline(true));
+
+  expect(await findControl('Book a court')).toBeEnabled();
+});
+
+test('the next account on the phone sees none of the cached bookings', async () => {
+  act(() => router.push('/settings'));
+  await pressControl('Sign out');
+  await findText('Sign out?');
+  await pressControl('Sign out');
+  await findControl('Send me a code');
+  await waitFor(() => expect(readCache(device)).not.toContain(booking.id));
+
+  await restartOffline('/bookings', await server.createPlayer('Guy Amir'));
+
+  expect(await findText('This will load as soon as you’re connected again.')).toBeOnTheScreen();
+  expect(queryText('Yarkon Padel')).toBeNull();
+});
