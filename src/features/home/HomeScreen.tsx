@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { Radius } from '@/constants/theme';
+import { NearbyGamesSection } from '@/features/games/NearbyGamesSection';
 import { useBookingList } from '@/features/myBookings/useBookingList';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { BookAgainSection } from '@/features/rebooking/BookAgainSection';
@@ -64,6 +65,7 @@ export function HomeScreen(): ReactElement {
               <HomeQuickActions />
               <ComingUpSection bookings={laterGames} />
               <ResultRequests />
+              <NearbyGamesSection />
               {lastGame && <BookAgainSection booking={lastGame} />}
             </ScrollContent>
           );
