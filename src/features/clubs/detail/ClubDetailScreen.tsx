@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Spacing } from '@/constants/theme';
 import { ActivitiesList } from '@/features/activities/ActivitiesList';
+import { ClubGamesList } from '@/features/games/ClubGamesList';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { t } from '@/i18n';
 
@@ -64,6 +65,7 @@ export function ClubDetailScreen(): ReactElement {
               {params.section === 'courts' && <CourtsControls params={params} />}
             </Column>
             {params.section === 'courts' && <CourtsSection club={club} params={params} />}
+            {params.section === 'games' && <ClubGamesList clubId={club.id} />}
             {params.section === 'activities' && <ActivitiesList clubId={club.id} />}
             {params.section === 'about' && <AboutSection club={club} />}
           </>

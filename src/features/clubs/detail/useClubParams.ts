@@ -7,7 +7,7 @@ import { getLocalDate } from '@/utils/time';
 
 import { DEFAULT_DURATION_MIN } from '../DurationControl';
 
-export const SECTIONS = ['courts', 'activities', 'about'] as const;
+export const SECTIONS = ['courts', 'games', 'activities', 'about'] as const;
 
 const paramsSchema = z.object({
   id: z.string(),
