@@ -1,9 +1,11 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter, Depends, Query, Request
 
 from reva.account import apple_sign_in, contact_details, schemas, sign_in
-from reva.runtime import AppRuntime, Session
+from reva.account.deletion import service as deletion
+from reva.account.deletion.schemas import DeletionQuote
+from reva.runtime import AppRuntime, Now, Session
 from reva.users.schemas import Profile
 from reva.users.service import build_profile
 from reva.users.sessions import Caller, revoke_session
@@ -75,6 +77,22 @@ async def verify_email(
 @router.delete("/me/email")
 async def remove_email(caller: Caller, session: Session) -> Profile:
     return build_profile(await contact_details.remove_email(session, caller.user_id))
+
+
+@router.get("/me/deletion-quote")
+async def get_deletion_quote(caller: Caller, session: Session, now: Now) -> DeletionQuote:
+    return await deletion.quote_deletion(session, caller.user_id, now)
+
+
+@router.delete("/me", status_code=204)
+async def delete_account(
+    caller: Caller,
+    session: Session,
+    now: Now,
+    quote_id: Annotated[str | None, Query(alias="quoteId", max_length=100)] = None,
+) -> None:
+    """quoteId is required if the deletion quote has any item."""
+    await deletion.delete_account(session, caller.user_id, quote_id, now)
 
 
 @router.get("/legal-links")

@@ -5,16 +5,15 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from reva.bookings.models import Share
-from reva.bookings.queries import IS_CURRENT_SEAT
 from reva.chat.models import Message
+from reva.chat.queries import require_chat_access
 from reva.core.errors import NotFoundError
 from reva.core.rate_limits import RateLimit, enforce_rate_limit
 from reva.moderation.accounts import require_other_player
 from reva.moderation.models import Report
 from reva.moderation.schemas import ReportRequest
 from reva.users.models import User
-from reva.users.players import build_block_condition
+from reva.users.players import is_blocked
 
 REPORTS_PER_USER = RateLimit("reports_per_user", 20, timedelta(days=1))
 
@@ -22,16 +21,11 @@ REPORTS_PER_USER = RateLimit("reports_per_user", 20, timedelta(days=1))
 async def get_visible_message_text(
     session: AsyncSession, viewer_id: UUID, author_id: UUID, message_id: UUID
 ) -> str:
-    text = await session.scalar(
-        select(Message.text)
-        .join(Share, Share.booking_id == Message.booking_id)
-        .where(Message.id == message_id, Message.author_id == author_id)
-        .where(Share.user_id == viewer_id, IS_CURRENT_SEAT, Share.invited_phone.is_(None))
-        .where(~build_block_condition(viewer_id, author_id))
-    )
-    if text is None:
+    message = await session.scalar(select(Message).filter_by(id=message_id, author_id=author_id))
+    if message is None or await is_blocked(session, viewer_id, author_id):
         raise NotFoundError(f"Message {message_id} does not exist")
-    return text
+    await require_chat_access(session, viewer_id, message.booking_id)
+    return message.text
 
 
 async def create_report(

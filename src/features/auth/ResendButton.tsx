@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useServerTime } from '@/hooks/useServerTime';
@@ -28,19 +29,24 @@ export function ResendButton({ requestCode, onSent }: ResendButtonProps): ReactE
     },
   });
   const remainingSeconds = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / 1000);
+  const isWaiting = remainingSeconds > 0;
   const countdown = `0:${String(remainingSeconds).padStart(2, '0')}`;
   return (
     <>
       <CodeRequestError error={request.error} />
       <Button
         variant="secondary"
-        label={remainingSeconds > 0 ? t('auth.resendIn', { countdown }) : t('auth.resend')}
+        label={isWaiting ? t('auth.resendIn', { countdown }) : t('auth.resend')}
         requiresNetwork
-        isDisabled={remainingSeconds > 0}
+        isDisabled={isWaiting}
         isLoading={request.isPending}
         onPress={() => request.mutate()}
-        style={remainingSeconds > 0 && { backgroundColor: 'transparent' }}
+        style={isWaiting && styles.countdown}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { backgroundColor: 'transparent' },
+});

@@ -15,10 +15,12 @@ export function GameFields({ control }: ProfileFieldProps): ReactElement {
   const { field: sideField } = useController({ control, name: 'side' });
   const { field: styleField } = useController({ control, name: 'style' });
   return (
-    <Column gap="sm">
-      <SectionHeader title={t('profile.level')} />
-      <LevelField control={control} />
-      <Column>
+    <Column gap="md">
+      <Column gap="sm">
+        <SectionHeader title={t('profile.level')} />
+        <LevelField control={control} />
+      </Column>
+      <Column gap="xs">
         <SectionHeader title={t('profile.side')} />
         <SegmentedControl
           options={zSide.options.map((value) => ({ value, label: t(`profile.sides.${value}`) }))}
@@ -26,7 +28,7 @@ export function GameFields({ control }: ProfileFieldProps): ReactElement {
           onChange={sideField.onChange}
         />
       </Column>
-      <Column>
+      <Column gap="xs">
         <SectionHeader title={t('profile.style')} />
         <SegmentedControl
           options={zStyle.options.map((value) => ({ value, label: t(`common.style.${value}`) }))}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { zLanguage } from '@/api/generated/zod.gen';
@@ -62,6 +63,12 @@ export function SettingsScreen(): ReactElement {
             icon="log-out-outline"
             title={t('settings.signOut')}
             onPress={() => setIsSignOutOpen(true)}
+          />
+          <ListRow
+            icon="trash-outline"
+            isDestructive
+            title={t('settings.deletion.title')}
+            onPress={() => router.push('/settings/delete-account')}
           />
         </ListCard>
       </ScrollContent>

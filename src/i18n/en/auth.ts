@@ -9,7 +9,7 @@ export const auth = {
   terms: 'Terms of use',
   privacy: 'Privacy policy',
   enterCode: 'Enter your code',
-  codeSent: 'We sent six digits to {{recipient}}. They work for 10 minutes.',
+  codeSent: 'We sent it to {{recipient}}. It works for 10 minutes.',
   code: 'Six-digit code',
   verify: 'Verify',
   resend: 'Send a new code',

@@ -33,6 +33,45 @@ export const settings = {
     removed: 'Email removed',
   },
   verified: 'Verified',
+  deletion: {
+    title: 'Delete account',
+    upcoming: 'Your upcoming games',
+    noGames: 'There is nothing to cancel or refund.',
+    actions: {
+      cancel_booking: 'You booked it, so it will be cancelled for everyone.',
+      leave_booking: 'You will leave, and your seat will open.',
+      decline_invitation: 'Your invitation will be declined.',
+      cancel_registration: 'Your registration will be cancelled.',
+      keep_seat: 'It’s too late to leave, so your seat stays taken.',
+    },
+    refunds: {
+      you: {
+        full: 'You get {{refund}} back.',
+        partial: 'The club’s policy refunds {{refund}} of your {{paid}}.',
+        none: 'Your {{paid}} is not refunded.',
+      },
+      others: {
+        full: 'The other players get {{refund}} back.',
+        partial: 'The other players get {{refund}} of their {{paid}} back.',
+        none: 'The other players’ {{paid}} is not refunded.',
+      },
+    },
+    waitForHold: 'If the hold runs out instead ({{deadline}}), everyone is refunded in full.',
+    totalRefund: 'Back to your card',
+    totalUnrefunded: 'Not refunded',
+    data: 'Your data',
+    erased: 'Erased for good',
+    erasedHint: 'Your profile, number, email, saved cards, messages and alerts.',
+    kept: 'Kept without your name',
+    keptHint: 'Payment records, and past games in other players’ history.',
+    submit: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirmMessage:
+      'This can’t be undone. Your level, stats and clips won’t come back if you join again.',
+    confirm: 'Delete for good',
+    keep: 'Keep my account',
+    done: 'Your account was deleted',
+  },
   errors: {
     phone_in_use:
       'This number already has a Reva account. To use it, sign out and sign in with the number.',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const auth: Translation<typeof english> = {
   taglineBook: 'מזמינים מגרש.',
-  taglinePay: 'משלמים רק על החלק שלכם.',
+  taglinePay: 'משלמים רק את חלקכם.',
   phone: 'מספר נייד',
   phoneRequired: 'יש להזין מספר נייד.',
   sendCode: 'שלחו לי קוד',
