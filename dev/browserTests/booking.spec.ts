@@ -7,7 +7,9 @@ import { signUp } from '../playwright/signIn';
 import { SAMPLE_PHONES, type TestServer } from '../testServer/TestServer';
 
 const FRIEND_NAMES = ['Guy Amir', 'Hila Dor', 'Roni Paz'];
-const SLOT_LABEL = /^Court 2, 19:00/;
+const FREE_SLOT_LABEL = /^Court 2, 19:00.*₪250\.00/;
+/** The grid merges the start times that overlap a booking into one cell, named for the first. */
+const TAKEN_CELL_LABEL = /^Court 2, 18:00/;
 
 /** A window has its own storage, as another phone does. */
 async function openWindow(browser: Browser, server: TestServer): Promise<PreviewPage> {
@@ -37,12 +39,12 @@ test('four new players take a ₪250 slot from the grid to confirmed, each charg
 }) => {
   const samplePaymentIds = (await server.listLedgerEntries()).map(({ paymentId }) => paymentId);
   const observer = await openWindow(browser, server);
-  const observedSlot = observer.getControl(SLOT_LABEL);
+  const observedCell = observer.getControl(TAKEN_CELL_LABEL);
 
   await test.step('another player watches the free slot', async () => {
     await observer.openApp('/', await server.signIn(SAMPLE_PHONES.eli));
     await openGrid(observer);
-    await expect(observedSlot).toContainText('₪250.00');
+    await expect(observer.getControl(FREE_SLOT_LABEL)).toBeVisible();
   });
 
   await test.step('the organiser signs up, books and pays their share', async () => {
@@ -50,9 +52,9 @@ test('four new players take a ₪250 slot from the grid to confirmed, each charg
     await signUp(organiser, server, server.generatePhone(), 'Neta Bar');
     await expect(organiser.getText('Book your first court')).toBeVisible();
     await openGrid(organiser);
-    await organiser.getControl(SLOT_LABEL).click();
+    await organiser.getControl(FREE_SLOT_LABEL).click();
     await organiser.getControl(/Confirm and pay my share.*₪62\.50/).click();
-    await expect(observedSlot).toContainText('On hold');
+    await expect(observedCell).toContainText('On hold');
     await payWithNewCard(organiser);
   });
 
@@ -69,7 +71,7 @@ test('four new players take a ₪250 slot from the grid to confirmed, each charg
   }
 
   await expect(organiser.getText('The court is yours')).toBeVisible();
-  await expect(observedSlot).toContainText('Booked');
+  await expect(observedCell).toContainText('Booked');
   const entries = await server.listLedgerEntries();
   expect(entries.filter(({ paymentId }) => !samplePaymentIds.includes(paymentId))).toMatchObject(
     Array(4).fill({ chargedAgorot: 6250, refundedAgorot: 0 }),

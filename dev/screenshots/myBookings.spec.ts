@@ -8,12 +8,15 @@ test('my bookings', async ({ preview, server }) => {
   await preview.openApp('/bookings', noa);
   await preview.captureScreen('my-bookings');
 
+  await preview.getControl(t('myBookings.scope.past'), 'radio').click();
+  await preview.captureScreen('my-bookings-past');
+
   await preview.setOffline(true);
   await preview.captureScreen('my-bookings-offline');
   await preview.setOffline(false);
 
   await preview.breakApi(/^\/bookings/, 'error');
-  await preview.getControl(t('myBookings.scope.past'), 'radio').click();
+  await preview.openApp('/bookings', noa);
   await preview.captureScreen('my-bookings-error');
 
   await preview.breakApi(/^\/bookings/, 'pending');

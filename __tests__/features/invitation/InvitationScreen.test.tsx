@@ -94,11 +94,11 @@ test('disables both answers while offline', async () => {
   expect(await findControl('Decline')).toBeDisabled();
 });
 
-test('opens from the marked row in My bookings', async () => {
-  setBookingLists(server, { upcoming: [buildInvitedBooking()] });
-  await renderScreen(server, '/bookings');
+test('opens from the unpaid share on Home', async () => {
+  setBookingLists(server, { unpaid: [buildInvitedBooking()] });
+  await renderScreen(server, '/');
 
-  await pressControl('Invited');
+  await pressControl('Pay');
 
   expect(await findText('Omer invited you to play')).toBeOnTheScreen();
 });

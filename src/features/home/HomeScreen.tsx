@@ -65,8 +65,8 @@ export function HomeScreen(): ReactElement {
               <HomeQuickActions />
               <ComingUpSection bookings={laterGames} />
               <ResultRequests />
-              <NearbyGamesSection />
               {lastGame && <BookAgainSection booking={lastGame} />}
+              <NearbyGamesSection />
             </ScrollContent>
           );
         }}
