@@ -6,6 +6,7 @@ import { QuickAction } from '@/components/QuickAction';
 import { isUpcoming } from '@/features/bookingChanges/seats';
 import type { OpenStep } from '@/features/bookingChanges/steps';
 import { CalendarAction } from '@/features/calendar/CalendarAction';
+import { ChatAction } from '@/features/chat/ChatAction';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getLocalized, t } from '@/i18n';
 import type { CalendarEvent } from '@/services/interfaces';
@@ -32,6 +33,7 @@ export function BookingActions({ booking, onOpenStep }: BookingActionsProps): Re
   const now = useServerTime();
   return (
     <Row>
+      <ChatAction bookingId={booking.id} />
       {isUpcoming(booking, now) && <CalendarAction event={buildCalendarEvent(booking)} />}
       <QuickAction
         icon="people"

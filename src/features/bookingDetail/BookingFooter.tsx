@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { Booking } from '@/api/generated';
+import type { Booking, Invitation } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { FooterBar } from '@/components/FooterBar';
 import { isUpcoming } from '@/features/bookingChanges/seats';
 import { findOwnShare } from '@/features/bookings/shares';
+import { InvitationFooter } from '@/features/invitation/InvitationFooter';
 import { BookAgainButton } from '@/features/rebooking/BookAgainButton';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
@@ -13,7 +14,6 @@ import { useUserId } from '@/stores/session';
 import { formatMoney } from '@/utils/money';
 
 import { CoverButton } from './CoverButton';
-import { InviteeFooter } from './InviteeFooter';
 
 /** The user's next action, if the booking has one. */
 export function BookingFooter({ booking }: { booking: Booking }): ReactElement | null {
@@ -25,7 +25,8 @@ export function BookingFooter({ booking }: { booking: Booking }): ReactElement |
   const canCover = booking.organiserId === userId && booking.remainingAgorot > dueAgorot;
 
   if (invitationToken && isUpcoming(booking, now)) {
-    return <InviteeFooter bookingId={booking.id} token={invitationToken} dueAgorot={dueAgorot} />;
+    const invitation: Invitation = { status: 'available', booking, shareId: ownShare.id };
+    return <InvitationFooter invitation={invitation} token={invitationToken} />;
   }
   if (dueAgorot > 0) {
     const labelKey = paidAgorot > 0 ? 'bookingDetail.payTopUp' : 'bookingDetail.payShare';

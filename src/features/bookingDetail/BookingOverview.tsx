@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { ChangeSheet } from '@/features/bookingChanges/ChangeSheet';
 import type { ChangeStep } from '@/features/bookingChanges/steps';
 import { BookingStatePill } from '@/features/bookings/BookingStatePill';
+import { BookingResultSection } from '@/features/results/BookingResultSection';
 import { getLocalized } from '@/i18n';
 import { joinDetails } from '@/utils/text';
 import { formatDayTime, formatMinutes } from '@/utils/time';
@@ -51,6 +52,7 @@ export function BookingOverview({ booking, onRefresh }: BookingOverviewProps): R
       <ScrollContent onRefresh={onRefresh}>
         <BookingHeading booking={booking} />
         <StateNotice booking={booking} />
+        <BookingResultSection booking={booking} />
         <BookingCourt booking={booking} onOpenStep={setStep} />
         <PaidProgress booking={booking} />
         <BookingActions booking={booking} onOpenStep={setStep} />

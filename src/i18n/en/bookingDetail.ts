@@ -49,13 +49,6 @@ export const bookingDetail = {
     repaymentPeriod: 'You get each share back when its player pays, until 30 days after the game.',
     confirm: 'Continue to pay {{amount}}',
   },
-  invitation: {
-    accept: 'Accept & pay {{amount}}',
-    decline: 'Decline',
-    declineTitle: 'Decline the invitation?',
-    declineMessage: 'Your seat opens for someone else, and we tell the organiser.',
-    declined: 'Invitation declined',
-  },
   breakdown: {
     title: 'Charges and refunds',
     price: 'Court price',

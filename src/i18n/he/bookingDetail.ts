@@ -52,13 +52,6 @@ export const bookingDetail: Translation<typeof english> = {
     repaymentPeriod: 'כל חלק יוחזר לך ברגע שישולם, עד 30 יום אחרי המשחק.',
     confirm: 'המשך לתשלום {{amount}}',
   },
-  invitation: {
-    accept: 'אישור ותשלום {{amount}}',
-    decline: 'דחייה',
-    declineTitle: 'לדחות את ההזמנה?',
-    declineMessage: 'המקום שלך יתפנה, ונעדכן את מי שהזמינו אותך.',
-    declined: 'ההזמנה נדחתה',
-  },
   breakdown: {
     title: 'חיובים והחזרים',
     price: 'מחיר המגרש',
