@@ -163,7 +163,7 @@ test('a stale quote changes nothing and shows the new figures', async () => {
   await openBooking(booking);
   await pressControl('Omer, ₪125.00');
   await pressControl('Remove from the game');
-  await findText('Not charged');
+  await findText('Nothing paid');
   await omer.payShare(booking.id);
 
   await pressControl('Remove and split again');
@@ -197,12 +197,46 @@ test('a landline is refused in a form that can be corrected', async () => {
   expect(await findControl('Send the invitation')).toBeOnTheScreen();
 });
 
-test('a player who is not the organiser reaches a profile from a seat, not its changes', async () => {
+test('a guest’s tap on a seat opens its player’s profile', async () => {
   await openBooking(await bookGame(noa, [omer], { date: '2027-01-15' }), omer);
 
   await pressControl('Noa, ₪125.00');
 
   expect(await findControl('Invite to game')).toBeOnTheScreen();
+});
+
+test('a removed player’s open screen stops showing the booking', async () => {
+  const booking = await bookGame(noa, [omer], { date: '2027-01-16' });
+  await openBooking(booking, omer);
+  await findText('Confirmed');
+
+  await applyChangeThroughApi(noa, booking, {
+    type: 'remove_player',
+    shareId: booking.shares[1].id,
+  });
+
+  expect(await findText('You’re not in this game')).toBeOnTheScreen();
+});
+
+// The app hides these changes, so each test pairs one role's screen with the other role's token.
+describe('a change that belongs to the other role', () => {
+  test('a guest’s cancellation is refused', async () => {
+    const booking = await bookGame(noa, [omer], { date: '2027-01-16' });
+    await openBooking(booking, { token: omer.token, user: noa.user });
+
+    await pressControl('Cancel booking');
+
+    expect(await findText('Only the organiser can do that.')).toBeOnTheScreen();
+  });
+
+  test('the organiser’s leaving is refused', async () => {
+    const booking = await bookGame(noa, [omer], { date: '2027-01-16' });
+    await openBooking(booking, { token: noa.token, user: omer.user });
+
+    await pressControl('Leave game');
+
+    expect(await findText('The organiser can’t leave the game')).toBeOnTheScreen();
+  });
 });
 
 // Each of these moves the shared clock forward.

@@ -1,7 +1,7 @@
 import pytest
-from tests.support.activities import create_activity, create_registration
 
 from reva.club_api.keys import issue_key
+from tests.support.activities import create_activity, create_registration
 from tests.support.club_api import create_club_system
 from tests.support.player import read_error, read_json
 from tests.support.queries import get_gateway_totals

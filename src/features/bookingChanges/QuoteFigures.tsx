@@ -14,7 +14,7 @@ import { describeResultingState, describeSplit } from './texts';
 
 function describeAmounts(line: ChangeQuoteLine): string {
   if (line.amountAgorot === null) {
-    if (line.paidAgorot === 0) return t('common.shareState.waived');
+    if (line.paidAgorot === 0) return t('bookingChanges.line.nothingPaid');
     return t('bookingChanges.line.paid', { amount: formatMoney(line.paidAgorot) });
   }
   const amount = formatMoney(line.amountAgorot);

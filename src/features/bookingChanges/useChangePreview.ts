@@ -43,6 +43,7 @@ export function useChangePreview(
     // A background refresh could replace the figures just as the user confirms them.
     staleTime: 'static',
     gcTime: 0,
+    networkMode: 'always',
     meta: { isPersisted: false },
   });
   const mutation = useMutation({

@@ -7,6 +7,7 @@ import { isUpcoming } from '@/features/bookingChanges/seats';
 import type { OpenStep } from '@/features/bookingChanges/steps';
 import { CalendarAction } from '@/features/calendar/CalendarAction';
 import { ChatAction } from '@/features/chat/ChatAction';
+import { RemindAction } from '@/features/notifications/RemindAction';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getLocalized, t } from '@/i18n';
 import type { CalendarEvent } from '@/services/interfaces';
@@ -34,6 +35,7 @@ export function BookingActions({ booking, onOpenStep }: BookingActionsProps): Re
   return (
     <Row>
       <ChatAction bookingId={booking.id} />
+      <RemindAction booking={booking} />
       {isUpcoming(booking, now) && <CalendarAction event={buildCalendarEvent(booking)} />}
       <QuickAction
         icon="people"

@@ -1,7 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { Booking, Share } from '@/api/generated';
+import type { Booking, BookingBreakdown, Share } from '@/api/generated';
+import { getBookingBreakdownOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { type CourtSeat, CourtSeats } from '@/components/CourtSeats';
 import { isUpcoming } from '@/features/bookingChanges/seats';
 import type { OpenStep } from '@/features/bookingChanges/steps';
@@ -9,6 +11,16 @@ import { buildCourtSeat } from '@/features/bookings/shares';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
+
+/** A share is `refunded` as soon as a refund is owed, even one that is partial or later fails. */
+function describeIncompleteRefund(share: Share, breakdown?: BookingBreakdown): string | undefined {
+  if (share.state !== 'refunded') return undefined;
+  const charges = breakdown?.shares.find((item) => item.share.id === share.id)?.charges ?? [];
+  const refundStates = charges.flatMap(({ refunds }) => refunds.map(({ state }) => state));
+  if (refundStates.includes('failed')) return t('bookingDetail.seatRefund.failed');
+  if (refundStates.includes('pending')) return t('bookingDetail.seatRefund.pending');
+  return share.paidAgorot > 0 ? t('bookingDetail.seatRefund.partial') : undefined;
+}
 
 /** A tap on a seat manages it, for the organiser, or else opens its player's profile. */
 export function BookingCourt({
@@ -20,9 +32,14 @@ export function BookingCourt({
 }): ReactElement {
   const userId = useUserId();
   const canManage = isUpcoming(booking, useServerTime()) && booking.organiserId === userId;
+  const { data: breakdown } = useQuery({
+    ...getBookingBreakdownOptions({ path: { id: booking.id } }),
+    enabled: booking.shares.some((share) => share.state === 'refunded'),
+  });
 
   function buildSeat(share: Share): CourtSeat {
     const seat = buildCourtSeat(share, userId);
+    seat.status = describeIncompleteRefund(share, breakdown) ?? seat.status;
     const { player } = share;
     if (seat.isOwn) return seat;
     if (canManage && share.seatState === 'open') {

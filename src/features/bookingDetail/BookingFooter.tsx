@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Booking, Invitation } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { FooterBar } from '@/components/FooterBar';
-import { isUpcoming } from '@/features/bookingChanges/seats';
+import { isClosed, isUpcoming } from '@/features/bookingChanges/seats';
 import { findOwnShare } from '@/features/bookings/shares';
 import { InvitationFooter } from '@/features/invitation/InvitationFooter';
 import { BookAgainButton } from '@/features/rebooking/BookAgainButton';
@@ -51,7 +51,7 @@ export function BookingFooter({ booking }: { booking: Booking }): ReactElement |
   if (isUpcoming(booking, now)) return null;
   return (
     <FooterBar>
-      <BookAgainButton booking={booking} />
+      <BookAgainButton booking={booking} variant={isClosed(booking) ? 'primary' : 'secondary'} />
     </FooterBar>
   );
 }

@@ -3,12 +3,13 @@ import { type ReactElement, useState } from 'react';
 import type { Booking } from '@/api/generated';
 import { Column, Row } from '@/components/Layout';
 import { ScrollContent } from '@/components/ScrollContent';
+import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { ChangeSheet } from '@/features/bookingChanges/ChangeSheet';
 import type { ChangeStep } from '@/features/bookingChanges/steps';
 import { BookingStatePill } from '@/features/bookings/BookingStatePill';
 import { BookingResultSection } from '@/features/results/BookingResultSection';
-import { getLocalized } from '@/i18n';
+import { getLocalized, t } from '@/i18n';
 import { joinDetails } from '@/utils/text';
 import { formatDayTime, formatMinutes } from '@/utils/time';
 
@@ -53,6 +54,7 @@ export function BookingOverview({ booking, onRefresh }: BookingOverviewProps): R
         <BookingHeading booking={booking} />
         <StateNotice booking={booking} />
         <BookingResultSection booking={booking} />
+        {booking.state === 'played' && <SectionHeader title={t('bookingChanges.players.title')} />}
         <BookingCourt booking={booking} onOpenStep={setStep} />
         <PaidProgress booking={booking} />
         <BookingActions booking={booking} onOpenStep={setStep} />

@@ -88,7 +88,7 @@ export const bookingChanges = {
   addAnother: 'Add another player',
   pickAgain: 'Choose someone else',
   backToGame: 'Back to the game',
-  nothingChanged: 'Nothing was changed, charged or refunded.',
+  nothingChanged: 'Nothing was changed.',
   quote: {
     newSplit_one: 'The whole {{price}} will be yours to pay.',
     newSplit_other: '{{price}} will be split between {{count}} seats.',
@@ -107,6 +107,7 @@ export const bookingChanges = {
   line: {
     transition: '{{previous}} → {{amount}}',
     paid: 'Paid {{amount}}',
+    nothingPaid: 'Nothing paid, nothing to refund',
     refund: '{{amount}} back',
     deferred: 'Covers {{amount}}',
     due: '{{amount}} to pay',

@@ -7,10 +7,10 @@ export const bookingDetail = {
   details: 'Details',
   payShare: 'Pay my share · {{amount}}',
   payTopUp: 'Pay the difference · {{amount}}',
-  hold: { title: 'Court held until {{deadline}}', message: 'Confirmed once everyone has paid' },
+  hold: { title: 'Held until {{deadline}}', message: 'Confirmed once everyone has paid' },
   claim: {
-    title: 'Your seat is held until {{deadline}}',
-    message: 'Pay by then, or it opens again',
+    title: 'We’re holding your seat',
+    message: 'Pay in time, or it opens again',
   },
   confirmed: {
     title: 'The court is yours',
@@ -30,6 +30,7 @@ export const bookingDetail = {
     retained: 'The club kept {{amount}} under its cancellation policy.',
     notCharged: 'Nobody has anything to pay.',
   },
+  seatRefund: { pending: 'Refunding', failed: 'Refund failed', partial: 'Part refund' },
   noSeat: {
     title: 'You’re not in this game',
     message: 'If you had a seat, anything you paid goes back to your card.',
@@ -44,7 +45,7 @@ export const bookingDetail = {
     action: 'Cover the rest · {{amount}}',
     repayment: 'You get each share back when its player pays.',
     title: 'Cover the rest?',
-    message: 'Pay {{amount}} now and the court is confirmed straight away.',
+    message: 'Pay {{amount}} now to confirm the court.',
     risk: 'You bear any share that is never paid',
     repaymentPeriod: 'You get each share back when its player pays, until 30 days after the game.',
     confirm: 'Continue to pay {{amount}}',

@@ -93,7 +93,7 @@ export const bookingChanges: Translation<typeof english> = {
   addAnother: 'להוסיף עוד',
   pickAgain: 'בחירה אחרת',
   backToGame: 'חזרה למשחק',
-  nothingChanged: 'דבר לא השתנה, ולא בוצעו חיוב או החזר.',
+  nothingChanged: 'השינוי לא בוצע.',
   quote: {
     newSplit_one: 'כל הסכום, {{price}}, יהיה על חשבונך.',
     newSplit_two: '{{price}} יתחלקו בין שני מקומות.',
@@ -113,6 +113,7 @@ export const bookingChanges: Translation<typeof english> = {
   line: {
     transition: '{{previous}} ← {{amount}}',
     paid: 'שולמו {{amount}}',
+    nothingPaid: 'לא שולם דבר, ואין מה להחזיר',
     refund: 'החזר {{amount}}',
     deferred: 'כיסוי {{amount}}',
     due: '{{amount}} לתשלום',

@@ -12,8 +12,8 @@ export const bookingDetail: Translation<typeof english> = {
   payTopUp: 'תשלום ההפרש · {{amount}}',
   hold: { title: 'המגרש שמור עד {{deadline}}', message: 'ההזמנה תאושר כשכולם ישלמו' },
   claim: {
-    title: 'המקום שלך שמור עד {{deadline}}',
-    message: 'בלי תשלום עד אז, הוא יתפנה שוב',
+    title: 'אנחנו שומרים לך מקום',
+    message: 'בלי תשלום בזמן, הוא יתפנה שוב',
   },
   confirmed: {
     title: 'המגרש שלכם',
@@ -33,6 +33,7 @@ export const bookingDetail: Translation<typeof english> = {
     retained: 'לפי מדיניות הביטול, {{amount}} נשארו אצל המועדון.',
     notCharged: 'אין מה לשלם.',
   },
+  seatRefund: { pending: 'ההחזר בדרך', failed: 'ההחזר נכשל', partial: 'החזר חלקי' },
   noSeat: {
     title: 'אין לך מקום במשחק הזה',
     message: 'אם היה לך מקום, כל סכום ששילמת חוזר לכרטיס.',
