@@ -3,7 +3,7 @@ import { createPushGateway } from '@/api/pushGateway';
 import type { Unsubscribe } from '@/services/interfaces';
 import type { OpenedPush, PushGateway, PushPayload, PushReceiver } from '@/services/push';
 
-/** Records each call, then forwards it, so that the fake or real server can refuse it. */
+/** Forwards each call to the fake or real server, and records those that it accepts. */
 export class FakePushGateway implements PushGateway {
   readonly registeredTokens: PushTokenUpdate[] = [];
   readonly sentPushes: { userId: string; payload: PushPayload }[] = [];
@@ -14,14 +14,14 @@ export class FakePushGateway implements PushGateway {
     this.delegate = createPushGateway(receiver);
   }
 
-  register(token: PushTokenUpdate): Promise<void> {
+  async register(token: PushTokenUpdate): Promise<void> {
+    await this.delegate.register(token);
     this.registeredTokens.push(token);
-    return this.delegate.register(token);
   }
 
-  send(userId: string, payload: PushPayload): Promise<void> {
+  async send(userId: string, payload: PushPayload): Promise<void> {
+    await this.delegate.send(userId, payload);
     this.sentPushes.push({ userId, payload });
-    return this.delegate.send(userId, payload);
   }
 
   onOpen(handler: (push: OpenedPush) => void): Unsubscribe {
