@@ -11,8 +11,8 @@ TEMPLATE = Environment(
     loader=PackageLoader("reva.payments"), autoescape=True, undefined=StrictUndefined
 ).get_template("receipt.html")
 
-CHARGE_TITLE = LocalizedText("Your Reva receipt", "אישור תשלום מרבע")
-REFUND_TITLE = LocalizedText("Your Reva refund", "אישור החזר מרבע")
+CHARGE_TITLE = LocalizedText("Your Reva receipt", "אישור תשלום")
+REFUND_TITLE = LocalizedText("Your Reva refund", "אישור החזר")
 CHARGE_MESSAGE = LocalizedText("Thank you for your payment.", "תודה, התשלום התקבל.")
 REFUND_MESSAGE = LocalizedText(
     "It can take a few days to show on your card.", "הזיכוי יופיע בכרטיס בתוך כמה ימים."

@@ -2,6 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.activities import create_activity, register_and_pay
+from tests.support.changes import apply_change, build_removal
 from tests.support.player import read_error
 
 
@@ -33,6 +35,26 @@ async def test_item_has_fields_of_payment_and_its_booking(player, booking, run_j
     assert await list_payments(player) == [
         {**await player.get_payment(payment), "subject": subject}
     ]
+
+
+async def test_fee_names_its_class(factory, player):
+    activity = await create_activity(factory)
+    await register_and_pay(player, activity)
+
+    [item] = await list_payments(player)
+
+    subject = item["subject"]
+    assert (subject["type"], subject["id"]) == ("class", str(activity.id))
+    assert subject["name"] == activity.title
+
+
+async def test_removed_player_keeps_payment_without_booking_id(factory):
+    game = await factory.create_game(paid_count=2)
+    await apply_change(game.organiser, game.booking, build_removal(game.booking, 1))
+
+    [item] = await list_payments(game.players[1])
+
+    assert (item["subject"]["name"], item["subject"]["id"]) == ("Yarkon Padel", None)
 
 
 async def test_declined_payment_is_listed(player, booking):

@@ -1,9 +1,8 @@
-from uuid import UUID
-
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from reva.payments.models import SavedCard
-from reva.users.models import User, UserState
+from reva.users.models import UserState
+from tests.support.games import update_user_columns
 
 
 async def list_card_ids(player):
@@ -44,12 +43,9 @@ async def test_card_of_another_player_cannot_be_charged(factory, card_id):
     assert response.status_code == 404
 
 
-async def test_late_charge_saves_no_card_for_deleted_account(player, booking, runtime, client):
+async def test_late_charge_saves_no_card_for_deleted_account(factory, player, booking, runtime, client):
     payment = await player.open_card_form(booking, saveCard=True)
-    async with runtime.database.begin_transaction() as session:
-        await session.execute(
-            update(User).filter_by(id=UUID(player.id)).values(state=UserState.DELETED)
-        )
+    await update_user_columns(factory, player, state=UserState.DELETED)
 
     await client.post(f"/dev/payments/{payment['id']}/complete", json={"outcome": "approved"})
 

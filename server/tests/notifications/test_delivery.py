@@ -2,7 +2,7 @@ import asyncio
 import json
 from dataclasses import replace
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import select
@@ -11,7 +11,8 @@ from reva.core.errors import ServiceUnavailableError
 from reva.integrations.push import PushMessage, PushOutcome
 from reva.notifications.delivery import send_due_pushes
 from reva.notifications.models import Notification
-from tests.support.player import read_json
+from reva.users.sessions import create_session_token
+from tests.support.player import Player, read_json
 from tests.support.queries import list_notifications
 
 
@@ -158,3 +159,13 @@ async def test_relay_adapter_splits_messages_into_requests_of_100(runtime):
     outcomes = await runtime.services.push_relay.send_messages(messages)
 
     assert outcomes == [PushOutcome.DELIVERED] * 100 + [PushOutcome.TOKEN_UNREGISTERED]
+
+
+async def test_each_signed_in_device_gets_push(runtime, settings, client, player, pushes):
+    async with runtime.database.begin_transaction() as session:
+        token = await create_session_token(session, settings, UUID(player.id), runtime.get_time())
+    await register_token(Player(client, player.id, player.phone, token), "tablet")
+
+    await send_due_pushes(runtime)
+
+    assert sorted(push["tokens"] for push in pushes) == [["device"], ["tablet"]]

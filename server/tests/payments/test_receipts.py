@@ -1,30 +1,19 @@
 from datetime import timedelta
-from uuid import UUID
 
 import pytest
-from sqlalchemy import update
 
 from reva.core.errors import ServiceUnavailableError
 from reva.payments.models import RefundReason
 from reva.payments.receipt_mail import REFUND_REASONS
-from reva.users.models import User
 from tests.support.factory import START_TIME
+from tests.support.games import update_user_columns
 
 EMAIL = "noa@example.com"
 
 
 @pytest.fixture
-def set_email(runtime):
-    async def set_player_email(player, email):
-        async with runtime.database.begin_transaction() as session:
-            await session.execute(update(User).filter_by(id=UUID(player.id)).values(email=email))
-
-    return set_player_email
-
-
-@pytest.fixture
-async def booking(factory, player, set_email):
-    await set_email(player, EMAIL)
+async def booking(factory, player):
+    await update_user_columns(factory, player, email=EMAIL)
     return await player.create_booking(await factory.create_slot())
 
 
@@ -73,9 +62,9 @@ async def test_declined_charge_has_no_receipt(player, booking, run_jobs, mail_in
     assert mail_inbox.messages == []
 
 
-async def test_removed_address_gets_no_receipt(player, booking, set_email, run_jobs, mail_inbox):
+async def test_removed_address_gets_no_receipt(player, booking, factory, run_jobs, mail_inbox):
     await player.pay_share(booking)
-    await set_email(player, None)
+    await update_user_columns(factory, player, email=None)
 
     await run_jobs()
 

@@ -14,7 +14,7 @@ import { t } from '@/i18n';
 import { formatMoney } from '@/utils/money';
 
 import { CardPicker, getDefaultSelection } from './CardPicker';
-import { useSavedCards } from './cards';
+import { formatCardName, useSavedCards } from './cards';
 import { PaymentProgress } from './PaymentProgress';
 import { type CardSelection, type Payable, useCheckout } from './useCheckout';
 
@@ -50,6 +50,7 @@ export function PaymentForm({
   const { data: cards = [], isLoading: isLoadingCards } = useSavedCards();
   const [chosenCard, setChosenCard] = useState<CardSelection>();
   const selection = chosenCard ?? getDefaultSelection(cards);
+  const savedCard = cards.find((card) => card.id === selection.savedCardId);
 
   if (checkout.paymentId) {
     return (
@@ -89,7 +90,7 @@ export function PaymentForm({
         )}
         {hints}
       </ScrollContent>
-      <FooterBar>
+      <FooterBar caption={savedCard && t('payment.chargedTo', { card: formatCardName(savedCard) })}>
         <ErrorNotice error={checkout.error} />
         <Button
           icon="lock-closed"

@@ -33,7 +33,8 @@ interface RowContent {
 }
 
 export function formatSubject(subject: PaymentSubject): string {
-  return `${getLocalized(subject, 'name')}, ${formatDate(subject.start, 'dayMonth')}`;
+  const unbreakableDate = formatDate(subject.start, 'dayMonth').replace(' ', '\u00a0');
+  return `${getLocalized(subject, 'name')}, ${unbreakableDate}`;
 }
 
 function describeCharge(payment: PaymentRecord): RowContent {

@@ -2,6 +2,7 @@ export const payment = {
   title: 'Payment',
   pay: 'Pay {{amount}}',
   payWith: 'Pay with',
+  chargedTo: 'Charges {{card}} now',
   newCard: 'New card',
   newCardHint: 'Opens a secure card form',
   saveCard: 'Save this card for next time',
@@ -67,7 +68,7 @@ export const payment = {
   },
   successTitle: 'Payment complete',
   success: {
-    pending: 'The game is confirmed once everyone has paid, by {{deadline}}.',
+    pending: 'We hold the court until {{deadline}}. It’s confirmed once everyone has paid.',
     confirmed: 'The court is fully paid and your game is confirmed.',
     settled: 'Your share is settled. Thank you!',
   },

@@ -5,6 +5,7 @@ export const payment: Translation<typeof english> = {
   title: 'תשלום',
   pay: 'תשלום {{amount}}',
   payWith: 'אמצעי תשלום',
+  chargedTo: 'חיוב מיידי בכרטיס {{card}}',
   newCard: 'כרטיס חדש',
   newCardHint: 'ייפתח טופס תשלום מאובטח',
   saveCard: 'שמירת הכרטיס לפעם הבאה',
@@ -69,7 +70,7 @@ export const payment: Translation<typeof english> = {
   },
   successTitle: 'התשלום בוצע',
   success: {
-    pending: 'המשחק יאושר כשכולם ישלמו, עד {{deadline}}.',
+    pending: 'המגרש שמור עד {{deadline}}. המשחק יאושר כשכולם ישלמו.',
     confirmed: 'המגרש שולם במלואו והמשחק שלך מאושר.',
     settled: 'החלק שלך שולם. תודה!',
   },

@@ -27,7 +27,7 @@ from reva.users.models import User
 CURSOR_NAME = "bookings"
 PAYMENT_REMINDER_OFFSETS = (timedelta(hours=12), timedelta(hours=2))
 # Covers transactions that committed during the previous run. Deduplication keys prevent repeats.
-PERIOD_OVERLAP = timedelta(seconds=30)
+PERIOD_OVERLAP = timedelta(seconds=10)
 
 
 @dataclass(frozen=True)

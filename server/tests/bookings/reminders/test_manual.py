@@ -1,10 +1,8 @@
 from datetime import timedelta
-from uuid import UUID
 
 import pytest
 
-from reva.users.models import Block
-from tests.support.factory import START_TIME
+from tests.support.games import insert_block
 from tests.support.player import read_error, read_json
 from tests.support.queries import list_notifications
 
@@ -79,9 +77,7 @@ async def test_player_who_turned_reminders_off_cannot_be_reminded(game):
 
 async def test_blocked_player_cannot_send_reminder(game, factory):
     sender, recipient = game.players[:2]
-    await factory.insert_row(
-        Block(blocker_id=UUID(recipient.id), blocked_id=UUID(sender.id), created_at=START_TIME)
-    )
+    await insert_block(factory, recipient, sender)
 
     response = await send_reminder(sender, game.booking, recipient)
 

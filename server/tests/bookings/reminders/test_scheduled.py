@@ -4,7 +4,9 @@ from datetime import timedelta
 import pytest
 
 from reva.bookings.reminders.scheduled import send_due_reminders
+from tests.support.changes import apply_change, build_removal
 from tests.support.factory import SLOT_START, START_TIME, parse_local_time
+from tests.support.games import create_open_game, request_join
 from tests.support.player import read_json
 from tests.support.queries import list_notifications
 
@@ -77,6 +79,18 @@ async def test_paid_player_gets_no_payment_reminder(factory, runtime, run_remind
     assert await list_reminder_times(runtime, game.organiser) == []
 
 
+async def test_claimed_seat_gets_no_payment_reminder(
+    factory, player, runtime, clock, run_reminder_job
+):
+    game = await create_open_game(factory)
+    clock.set_time(FIRST_REMINDER_TIME - SECOND)
+    read_json(await request_join(player, game))
+
+    await run_reminder_job(FIRST_REMINDER_TIME)
+
+    assert await list_reminder_times(runtime, player) == []
+
+
 async def test_payment_reminders_can_be_turned_off(factory, runtime, run_reminder_job):
     game = await factory.create_game(player_count=1)
     await set_preferences(game.organiser, paymentReminders=False)
@@ -122,10 +136,7 @@ async def test_renewed_hold_gets_its_own_reminder(factory, runtime, run_reminder
     await run_reminder_job(FIRST_REMINDER_TIME)
     for player in game.players:
         await player.pay_share(game.booking)
-    path = f"/bookings/{game.booking['id']}"
-    body = {"change": {"type": "remove_player", "shareId": game.booking["shares"][1]["id"]}}
-    quote = read_json(await game.organiser.post(f"{path}/change-quotes", body))
-    read_json(await game.organiser.post(f"{path}/changes", body | {"quoteId": quote["quoteId"]}))
+    await apply_change(game.organiser, game.booking, build_removal(game.booking, 1))
     renewed_reminder_time = SLOT_START - timedelta(hours=24 + 12)
 
     await run_reminder_job(renewed_reminder_time)
@@ -165,6 +176,29 @@ async def test_booking_whose_hold_has_ended_gets_no_game_reminder(
     await run_reminder_job(GAME_REMINDER_TIME)
 
     assert await list_reminder_times(runtime, game.organiser, "game_reminder") == []
+
+
+async def test_removed_player_gets_no_game_reminder(factory, runtime, run_reminder_job):
+    game = await factory.create_game(paid_count=4)
+    await apply_change(game.organiser, game.booking, build_removal(game.booking, 1))
+    await game.organiser.cover_rest(game.booking)
+
+    await run_reminder_job(GAME_REMINDER_TIME)
+
+    assert await list_reminder_times(runtime, game.players[1], "game_reminder") == []
+
+
+async def test_reminder_of_pending_game_states_payment_deadline(
+    factory, runtime, clock, run_reminder_job
+):
+    clock.set_time(SLOT_START - timedelta(hours=30))
+    game = await factory.create_game(player_count=2, paid_count=1)
+    await set_preferences(game.organiser, gameReminderMin=24 * 60)
+
+    await run_reminder_job(SLOT_START - timedelta(hours=24))
+
+    [reminder] = await list_notifications(runtime, game.organiser, "game_reminder")
+    assert "if every share is paid by Tue 12 Jan, 13:00" in reminder.body
 
 
 async def test_game_booked_at_short_notice_gets_no_game_reminder(
