@@ -20,6 +20,7 @@ from reva.payments.models import (
 from reva.payments.receipts import queue_receipt
 from reva.payments.service import lock_payment
 from reva.runtime import Runtime
+from reva.users.models import User, UserState
 
 MIN_LOOKUP_INTERVAL = timedelta(seconds=10)
 MAX_LOOKUP_INTERVAL = timedelta(hours=6)
@@ -50,9 +51,7 @@ async def record_charge(
     payment = await lock_payment(session, unlocked_payment.id)
     if payment.state in CHARGED_STATES:
         return
-    if charge.card:
-        payment.card_brand = charge.card.brand
-        payment.card_last_digits = charge.card.last_digits
+    await record_card(session, payment, charge, now)
     if charge.status == ChargeStatus.APPROVED:
         await mark_succeeded(session, payment, charge, now)
         await payable.apply_payment(payment)
@@ -65,6 +64,20 @@ async def record_charge(
     await session.flush()
 
 
+async def record_card(
+    session: AsyncSession, payment: Payment, charge: Charge, now: datetime
+) -> None:
+    if charge.card is None:
+        return
+    # A card form can be submitted after its account was deleted.
+    if await session.scalar(select(User.state).filter_by(id=payment.user_id)) == UserState.DELETED:
+        return
+    payment.card_brand = charge.card.brand
+    payment.card_last_digits = charge.card.last_digits
+    if charge.status == ChargeStatus.APPROVED and payment.save_card and charge.card.token:
+        await save_card(session, payment.user_id, charge.card, now)
+
+
 async def mark_succeeded(
     session: AsyncSession, payment: Payment, charge: Charge, now: datetime
 ) -> None:
@@ -74,8 +87,6 @@ async def mark_succeeded(
     payment.succeeded_at = now
     payment.next_lookup_at = None
     await queue_receipt(session, payment, None, now)
-    if payment.save_card and charge.card and charge.card.token:
-        await save_card(session, payment.user_id, charge.card, now)
 
 
 async def reconcile_payment(runtime: Runtime, payment: Payment) -> None:

@@ -9,13 +9,9 @@ from reva.core.errors import NotFoundError
 from reva.integrations.payment_processor import ChargedCard
 from reva.payments import schemas
 from reva.payments.models import SavedCard
-from reva.users.models import User, UserState
 
 
 async def save_card(session: AsyncSession, user_id: UUID, card: ChargedCard, now: datetime) -> None:
-    # A card form can be submitted after its account was deleted.
-    if await session.scalar(select(User.state).filter_by(id=user_id)) == UserState.DELETED:
-        return
     await session.execute(
         insert(SavedCard)
         .values(user_id=user_id, created_at=now, **card.model_dump(by_alias=False))

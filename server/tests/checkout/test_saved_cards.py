@@ -1,6 +1,6 @@
 from sqlalchemy import select
 
-from reva.payments.models import SavedCard
+from reva.payments.models import Payment, SavedCard
 from reva.users.models import UserState
 from tests.support.games import update_user_columns
 
@@ -13,6 +13,12 @@ async def test_saving_same_card_again_keeps_one_entry(player, booking, card_id):
     await player.pay_share(booking, saveCard=True)
 
     assert await list_card_ids(player) == [card_id]
+
+
+async def test_declined_card_is_not_saved(player, booking):
+    await player.submit_card_form(await player.open_card_form(booking, saveCard=True), "declined")
+
+    assert await list_card_ids(player) == []
 
 
 async def test_card_list_omits_token(player, card_id):
@@ -43,7 +49,9 @@ async def test_card_of_another_player_cannot_be_charged(factory, card_id):
     assert response.status_code == 404
 
 
-async def test_late_charge_saves_no_card_for_deleted_account(factory, player, booking, runtime, client):
+async def test_late_charge_stores_no_card_data_for_deleted_account(
+    factory, player, booking, runtime, client
+):
     payment = await player.open_card_form(booking, saveCard=True)
     await update_user_columns(factory, player, state=UserState.DELETED)
 
@@ -51,3 +59,4 @@ async def test_late_charge_saves_no_card_for_deleted_account(factory, player, bo
 
     async with runtime.database.open_read_session() as session:
         assert await session.scalar(select(SavedCard)) is None
+        assert await session.scalar(select(Payment.card_last_digits)) is None
