@@ -59,7 +59,6 @@ async def notify_message(session: AsyncSession, booking: Booking, message: Messa
 async def mark_chat_notification_read(
     session: AsyncSession, user_id: UUID, booking_id: UUID, now: datetime
 ) -> None:
-    """Also cancel its push, if that has not been sent yet."""
     await session.execute(
         update(Notification)
         .where(
@@ -67,5 +66,5 @@ async def mark_chat_notification_read(
             Notification.deduplication_key == get_deduplication_key(booking_id),
             Notification.read_at.is_(None),
         )
-        .values(read_at=now, next_push_at=None)
+        .values(read_at=now)
     )

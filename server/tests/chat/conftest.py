@@ -2,8 +2,7 @@ from dataclasses import dataclass
 
 import pytest
 
-from reva.users.models import Block
-from tests.support.factory import START_TIME
+from tests.support.games import insert_block
 from tests.support.player import Player, read_json
 
 
@@ -44,9 +43,7 @@ async def chat(factory):
 @pytest.fixture
 async def blocked_chat(factory, chat):
     """The friend has blocked the organiser."""
-    await factory.insert_row(
-        Block(blocker_id=chat.friend.id, blocked_id=chat.organiser.id, created_at=START_TIME)
-    )
+    await insert_block(factory, chat.friend, chat.organiser)
     return chat
 
 

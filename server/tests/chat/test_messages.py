@@ -3,7 +3,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.player import read_error, read_json
+from tests.support.changes import apply_change, build_removal
+from tests.support.player import read_error
 
 
 async def test_history_pages_from_latest_message(chat):
@@ -77,9 +78,8 @@ async def test_unrelated_user_cannot_post(chat, player):
 
 
 @pytest.mark.parametrize("resource", ["messages", "chat"])
-async def test_departed_player_loses_access(chat, resource):
-    token = (await chat.friend.get_share(chat.booking))["invitationToken"]
-    read_json(await chat.friend.post(f"/invitations/{token}/decline"))
+async def test_removed_player_loses_access(chat, resource):
+    await apply_change(chat.organiser, chat.booking, build_removal(chat.booking, seat_index=1))
 
     assert read_error(await chat.friend.get(f"{chat.path}/{resource}")) == (404, "not_found")
 

@@ -5,8 +5,10 @@ import pytest
 
 from reva.results.models import Result, ResultPlayer
 from reva.stats.queries import MAX_SAMPLED_RESULTS
-from reva.users.models import Block
+from reva.tournaments.models import TournamentMatch
+from tests.support.activities import create_tournament
 from tests.support.factory import START_TIME
+from tests.support.games import insert_block
 from tests.support.results import (
     create_confirmed_result,
     create_started_game,
@@ -107,10 +109,17 @@ async def test_recent_results_are_latest_five(get_stats_after):
 
 async def test_trend_of_500_results_is_sampled(runtime, factory, player, opponent):
     club = await factory.create_club()
+    activity = await create_tournament(factory, club=club)
+    numbers = range(1, 501)
     async with runtime.database.begin_transaction() as session:
         session.add_all(
-            build_confirmed_win(club, player, opponent, number) for number in range(1, 501)
+            TournamentMatch(
+                id=UUID(int=number), activity_id=activity.id, round_index=0, match_index=number
+            )
+            for number in numbers
         )
+        await session.flush()
+        session.add_all(build_confirmed_win(club, player, opponent, number) for number in numbers)
 
     stats = await player.get_json("/stats")
 
@@ -149,8 +158,6 @@ async def test_blocked_partner_is_hidden(factory):
     player, partner, *_ = players = await factory.create_players(4)
     await create_confirmed_result(factory, players)
 
-    await factory.insert_row(
-        Block(blocker_id=partner.id, blocked_id=player.id, created_at=START_TIME)
-    )
+    await insert_block(factory, partner, player)
 
     assert (await player.get_json("/stats"))["frequentPartners"] == []

@@ -11,7 +11,7 @@ export function ChatAction({ bookingId }: { bookingId: string }): ReactElement {
   const count = useQuery(getChatSummaryOptions({ path: { id: bookingId } })).data?.unreadCount ?? 0;
   return (
     <QuickAction
-      icon="chatbubbles-outline"
+      icon="chatbubbles"
       label={t('chat.action')}
       aria-label={count > 0 ? t('chat.actionWithUnread', { count }) : t('chat.action')}
       badgeCount={count}

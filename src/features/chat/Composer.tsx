@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
-import { BUTTON_HEIGHT, Colors, Radius } from '@/constants/theme';
+import { BUTTON_HEIGHT, Colors, MIN_TOUCH_TARGET, Radius } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { t } from '@/i18n';
 import { createAccountStore } from '@/stores/createAccountStore';
@@ -54,7 +54,7 @@ export function Composer({ bookingId, onSend }: ComposerProps): ReactElement {
             multiline
             value={draft}
             onChangeText={setDraft}
-            style={styles.input}
+            style={{ maxHeight: draft ? MAX_INPUT_HEIGHT : MIN_TOUCH_TARGET }}
           />
         </Column>
         <Touchable
@@ -71,7 +71,6 @@ export function Composer({ bookingId, onSend }: ComposerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  input: { maxHeight: MAX_INPUT_HEIGHT },
   sendButton: {
     width: BUTTON_HEIGHT,
     height: BUTTON_HEIGHT,

@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Message } from '@/api/generated';
@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollContent } from '@/components/ScrollContent';
 import { Spacing } from '@/constants/theme';
+import { ModerationSheet } from '@/features/moderation/ModerationSheet';
 import { t } from '@/i18n';
 
 import { Composer } from './Composer';
@@ -26,6 +27,7 @@ interface ConversationProps {
 
 export function Conversation({ bookingId, messages, query }: ConversationProps): ReactElement {
   const listRef = useRef<FlatList<Message>>(null);
+  const [moderatedMessage, setModeratedMessage] = useState<Message | null>(null);
   const outbox = useOutbox(bookingId, messages);
 
   function loadEarlierMessages(): void {
@@ -56,6 +58,7 @@ export function Conversation({ bookingId, messages, query }: ConversationProps):
             <MessageRow
               message={item}
               previous={messages[index + 1]}
+              onModerate={setModeratedMessage}
             />
           )}
           ListHeaderComponent={<UnsentMessages outbox={outbox} />}
@@ -78,6 +81,13 @@ export function Conversation({ bookingId, messages, query }: ConversationProps):
         />
       )}
       <Composer bookingId={bookingId} onSend={sendText} />
+      {moderatedMessage && (
+        <ModerationSheet
+          player={moderatedMessage.author}
+          messageId={moderatedMessage.id}
+          onClose={() => setModeratedMessage(null)}
+        />
+      )}
     </>
   );
 }

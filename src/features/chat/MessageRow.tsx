@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { StatusPill } from '@/components/StatusPill';
+import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_TARGET, Spacing } from '@/constants/theme';
+import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { formatFirstName, formatFullName } from '@/utils/text';
 import { formatDay, formatTime, getLocalDate } from '@/utils/time';
@@ -17,11 +20,13 @@ const AVATAR_SIZE = 30;
 interface MessageRowProps {
   message: Message;
   previous?: Message;
+  onModerate: (message: Message) => void;
 }
 
 export const MessageRow = memo(function MessageRow({
   message,
   previous,
+  onModerate,
 }: MessageRowProps): ReactElement {
   const { author, text, createdAt } = message;
   const isOwn = useUserId() === author.id;
@@ -47,6 +52,13 @@ export const MessageRow = memo(function MessageRow({
             text={text}
             caption={formatTime(createdAt)}
           />
+          <Touchable
+            aria-label={t('chat.moderate', { name: formatFirstName(author) })}
+            onPress={() => onModerate(message)}
+            style={styles.menuButton}
+          >
+            <Icon name="ellipsis-horizontal" size={16} color="textMuted" />
+          </Touchable>
         </View>
       )}
     </Column>

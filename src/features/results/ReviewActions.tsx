@@ -10,7 +10,6 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
-import { ErrorNotice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
@@ -18,17 +17,20 @@ import { showToast } from '@/stores/toast';
 
 import { formatActorName } from './teams';
 
+/** A refusal refreshes the result, which can unmount these components and any notice in them. */
+function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
+}
+
 function DisputeSheet({ result, onClose }: { result: Result; onClose: () => void }): ReactElement {
   const dispute = useMutation({
     ...disputeResultMutation(),
-    onSuccess() {
-      onClose();
-      showToast(t('results.disputed'));
-    },
+    onSuccess: () => showToast(t('results.disputed')),
+    onError: showErrorToast,
+    onSettled: onClose,
   });
   const footer = (
     <>
-      <ErrorNotice error={dispute.error} />
       <Button
         variant="destructive"
         label={t('results.confirmDispute')}
@@ -60,8 +62,7 @@ export function ReviewActions({ result, isSmall }: ReviewActionsProps): ReactEle
   const confirm = useMutation({
     ...confirmResultMutation(),
     onSuccess: () => showToast(t('results.confirmed')),
-    // A refusal refreshes the result and removes these buttons, which would remove a notice too.
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   const isConfirming = confirm.isPending || confirm.isSuccess;
   return (

@@ -12,6 +12,7 @@ import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 
 import type { CellPosition, SetDraft } from './entry/scoreDraft';
+import type { ScoreIssue } from './entry/scoreIssues';
 import { formatTeam, getOtherTeam, type PlayersByTeam, SET_FIELDS } from './teams';
 
 export const SCORE_CELL_SIZE = 50;
@@ -23,7 +24,8 @@ interface ScoreboardProps {
   /** Makes the cells selectable. */
   editing?: {
     activeCell: CellPosition;
-    invalidSetIndexes: number[];
+    /** Each marks its set and is explained below the cells. */
+    setIssues: ScoreIssue[];
     onSelectCell: (cell: CellPosition) => void;
   };
   /** Shown above the teams' names. */
@@ -42,7 +44,7 @@ function GamesCell({
   const points = set[SET_FIELDS[team].points];
   const otherGames = set[SET_FIELDS[getOtherTeam(team)].games];
   const isAhead = games !== null && otherGames !== null && games > otherGames;
-  const isInvalid = editing?.invalidSetIndexes.includes(setIndex);
+  const isInvalid = editing?.setIssues.some((issue) => issue.setIndex === setIndex);
   const label = t('results.cellLabel', {
     number: setIndex + 1,
     team: formatTeam(teams[team], userId),
@@ -132,6 +134,11 @@ export function Scoreboard({
           </Fragment>
         ))}
       </Column>
+      {editing?.setIssues.map(({ message }) => (
+        <Text key={message} role="alert" variant="detail" color="error">
+          {message}
+        </Text>
+      ))}
     </Card>
   );
 }

@@ -21,7 +21,7 @@ import {
 
 const TOOLTIP_HALF_WIDTH = 70;
 const TOOLTIP_OFFSET = 24;
-const TIME_LABEL_HALF_WIDTH = 20;
+const TIME_LABEL_HALF_WIDTH = 24;
 
 const buildLinePath = line<PlottedPoint>(
   ({ x }) => x,

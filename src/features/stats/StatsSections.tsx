@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FrequentPartner, Stats } from '@/api/generated';
-import { Card, ListCard } from '@/components/Card';
+import { ListCard } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { PlayerTile } from '@/components/PlayerTile';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { StatTile } from '@/components/StatTile';
 import { Touchable } from '@/components/Touchable';
 import { Spacing } from '@/constants/theme';
 import { ResultRow } from '@/features/results/ResultRow';
@@ -16,21 +16,6 @@ import { t } from '@/i18n';
 import { isolateLtr } from '@/utils/text';
 
 import { LevelCard } from './LevelCard';
-
-function StatTile({ label, value }: { label: string; value: string | number }): ReactElement {
-  return (
-    <Card style={styles.tile}>
-      <Column accessible aria-label={`${label}: ${value}`}>
-        <Text variant="title" isCentered isCompact>
-          {value}
-        </Text>
-        <Text variant="caption" color="textMuted" isCentered isCompact>
-          {label}
-        </Text>
-      </Column>
-    </Card>
-  );
-}
 
 function PartnerTile({ player, gameCount }: FrequentPartner): ReactElement {
   return (
@@ -95,7 +80,6 @@ export function StatsSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, paddingHorizontal: Spacing.xs, paddingVertical: Spacing.sm },
   partners: { flexDirection: 'row' },
   partner: { width: '25%', paddingHorizontal: 2 },
   // The scroll view around it already has the padding that a skeleton group adds.

@@ -5,7 +5,6 @@ import { DAY_MS, formatDate, getLocalDate, type TimeValue } from '@/utils/time';
 export const CHART_HEIGHT = 140;
 export const PLOT = { left: 32, rightMargin: 10, top: 14, bottom: 108 };
 
-const TIME_TICK_COUNT = 4;
 const MIN_MONTHLY_SPAN_MS = 85 * DAY_MS;
 const MIN_YEARLY_SPAN_MS = 330 * DAY_MS;
 
@@ -52,19 +51,24 @@ export function computeChartLayout(trend: LevelPoint[], width: number): ChartLay
   const startTime = Math.min(...trend.map(({ time }) => Date.parse(time)));
   const spanMs = Math.max(getTrendSpanMs(trend), 1);
   const [minLevel, maxLevel] = getLevelDomain(trend);
+  // The initial level is only hours older than the first result. Without this lead, the line
+  // between them would be vertical.
+  const leadMs = spanMs / trend.length;
+  const plotWidth = width - PLOT.left - PLOT.rightMargin;
   const getX = (time: number): number =>
-    PLOT.left + ((time - startTime) / spanMs) * (width - PLOT.left - PLOT.rightMargin);
+    PLOT.left + ((time - startTime + leadMs) / (spanMs + leadMs)) * plotWidth;
   const getY = (level: number): number =>
     PLOT.bottom - ((level - minLevel) / (maxLevel - minLevel)) * (PLOT.bottom - PLOT.top);
 
-  const timeTicks = Array.from({ length: TIME_TICK_COUNT }, (_, index) => {
-    const time = startTime + (spanMs * index) / (TIME_TICK_COUNT - 1);
+  const tickCount = spanMs >= MIN_MONTHLY_SPAN_MS && spanMs < MIN_YEARLY_SPAN_MS ? 4 : 3;
+  const timeTicks = Array.from({ length: tickCount }, (_, index) => {
+    const time = startTime + (spanMs * index) / (tickCount - 1);
     return { label: formatTimeTick(time, spanMs), position: getX(time) };
   });
   return {
-    points: trend.map((point) => ({
+    points: trend.map((point, index) => ({
       ...point,
-      x: getX(Date.parse(point.time)),
+      x: index === 0 ? PLOT.left : getX(Date.parse(point.time)),
       y: getY(point.level),
     })),
     levelTicks: [minLevel, (minLevel + maxLevel) / 2, maxLevel].map((level) => ({

@@ -11,6 +11,7 @@ export const results = {
   clearSet: 'Clear set {{number}}',
   tiebreak: 'Set {{number}} tiebreak',
   tiebreakRule: 'First to 7, win by 2',
+  tiebreakTeam: { A: 'Us', B: 'Them' },
   tiebreakPoints: {
     A: 'Set {{number}} tiebreak, your points',
     B: 'Set {{number}} tiebreak, their points',

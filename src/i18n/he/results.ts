@@ -15,6 +15,7 @@ export const results: Translation<typeof english> = {
   clearSet: 'ניקוי סט {{number}}',
   tiebreak: 'שובר שוויון, סט {{number}}',
   tiebreakRule: 'עד 7, בהפרש של 2',
+  tiebreakTeam: { A: 'אנחנו', B: 'מולנו' },
   tiebreakPoints: {
     A: 'שובר שוויון בסט {{number}}, הנקודות שלך',
     B: 'שובר שוויון בסט {{number}}, נקודות הקבוצה היריבה',

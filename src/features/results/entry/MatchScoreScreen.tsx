@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 
 import type { TournamentMatch } from '@/api/generated';
 import { getTournamentMatchOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { getRoundName } from '@/features/tournaments/rounds';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getLocalized, t } from '@/i18n';
 import { useUserId } from '@/stores/session';
+import { joinDetails } from '@/utils/text';
 
 import { GameCard } from '../GameCard';
 import { findUserTeam, getOtherTeam } from '../teams';
@@ -21,14 +23,17 @@ function MatchScoreForm({ match }: { match: TournamentMatch }): ReactElement {
 
   const opponents = teams[getOtherTeam(ownTeam)];
   if (opponents.length === 0 || now < Date.parse(match.start)) {
-    return <ScoreEntryUnavailable reason={t('errors.game_not_started')} />;
+    return <ScoreEntryUnavailable reason={t('errors.match_not_ready')} />;
   }
   return (
     <ScoreForm source={{ matchId: match.id }} initialTeams={{ A: teams[ownTeam], B: opponents }}>
       <GameCard
         start={match.start}
         title={getLocalized(match, 'title')}
-        subtitle={getLocalized(match.club, 'name')}
+        subtitle={joinDetails(
+          getRoundName(match.roundIndex, match.roundCount),
+          getLocalized(match.club, 'name'),
+        )}
       />
     </ScoreForm>
   );

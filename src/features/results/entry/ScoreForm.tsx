@@ -3,20 +3,23 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import type { PlayerSummary } from '@/api/generated';
 import { getResultQueryKey, submitResultMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { FooterBar } from '@/components/FooterBar';
 import { ErrorNotice, Hint, Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/ScrollContent';
 import { t } from '@/i18n';
+import { useServices } from '@/services/context';
 import { showToast } from '@/stores/toast';
 import { formatFirstName } from '@/utils/text';
 
 import { groupPlayersByTeam, type PlayersByTeam } from '../teams';
 import { WinnerCard } from '../WinnerCard';
-import { EMPTY_SET, type ScoreDraft, scoreDraftSchema } from './scoreDraft';
+import { countEnteredSets, EMPTY_SET, type ScoreDraft, scoreDraftSchema } from './scoreDraft';
 import { listVisibleIssues } from './scoreIssues';
 import { MAX_SET_COUNT } from './scoreSchema';
 import { SetsEditor } from './SetsEditor';
@@ -45,6 +48,7 @@ interface ScoreFormProps {
 }
 
 export function ScoreForm({ source, initialTeams, children }: ScoreFormProps): ReactElement {
+  const { haptics } = useServices();
   const queryClient = useQueryClient();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(scoreDraftSchema),
@@ -66,6 +70,16 @@ export function ScoreForm({ source, initialTeams, children }: ScoreFormProps): R
   const canChangeTeams = 'bookingId' in source && players.length > 2;
   const score = scoreDraftSchema.safeParse({ lineup: lineupField.value, sets: setsField.value });
   const issues = listVisibleIssues(score.error, formState.isSubmitted);
+  const scoreIssue = issues.find(({ setIndex }) => setIndex === undefined);
+
+  const submitScore = handleSubmit(
+    (values) => submit.mutate({ body: { ...source, ...values } }),
+    () => {
+      haptics.playFeedback('error');
+      const messages = listVisibleIssues(score.error, true).map(({ message }) => message);
+      AccessibilityInfo.announceForAccessibility(messages.join(' '));
+    },
+  );
   return (
     <>
       <ScrollContent>
@@ -89,8 +103,8 @@ export function ScoreForm({ source, initialTeams, children }: ScoreFormProps): R
         <ReviewPeriodHint opponents={teams.B} />
       </ScrollContent>
       <FooterBar>
-        {issues[0] ? (
-          <Notice tone="error" icon="alert-circle-outline" title={issues[0].message} />
+        {scoreIssue ? (
+          <Notice tone="error" icon="alert-circle-outline" title={scoreIssue.message} />
         ) : (
           <ErrorNotice error={submit.error} />
         )}
@@ -98,9 +112,10 @@ export function ScoreForm({ source, initialTeams, children }: ScoreFormProps): R
           label={t('results.submit')}
           requiresNetwork
           isLoading={submit.isPending}
-          onPress={handleSubmit((values) => submit.mutate({ body: { ...source, ...values } }))}
+          onPress={submitScore}
         />
       </FooterBar>
+      <DiscardChangesGuard isActive={countEnteredSets(setsField.value) > 0} />
     </>
   );
 }

@@ -57,7 +57,7 @@ export function SetsEditor({
         action={teamsPicker}
         editing={{
           activeCell,
-          invalidSetIndexes: issues.flatMap(({ setIndex }) => setIndex ?? []),
+          setIssues: issues.filter(({ setIndex }) => setIndex !== undefined),
           onSelectCell: setActiveCell,
         }}
       />

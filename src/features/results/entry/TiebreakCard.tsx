@@ -38,20 +38,24 @@ export function TiebreakCard({ set, number, onChange }: TiebreakCardProps): Reac
           const otherPoints = set[SET_FIELDS[getOtherTeam(team)].points];
           const isAhead = (set[fieldName] ?? 0) > (otherPoints ?? Infinity);
           return (
-            <TextInput
-              key={team}
-              aria-label={t(`results.tiebreakPoints.${team}`, { number })}
-              inputMode="numeric"
-              returnKeyType="done"
-              maxLength={2}
-              selectTextOnFocus
-              placeholder="–"
-              placeholderTextColor={Colors.textMuted}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-              value={String(set[fieldName] ?? '')}
-              onChangeText={(text) => onChange({ [fieldName]: parsePoints(text) })}
-              style={[styles.input, isAhead && styles.ahead]}
-            />
+            <Column key={team} gap="xs">
+              <Text variant="caption" color="textMuted" isCentered isCompact>
+                {t(`results.tiebreakTeam.${team}`)}
+              </Text>
+              <TextInput
+                aria-label={t(`results.tiebreakPoints.${team}`, { number })}
+                inputMode="numeric"
+                returnKeyType="done"
+                maxLength={2}
+                selectTextOnFocus
+                placeholder="–"
+                placeholderTextColor={Colors.textMuted}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                value={String(set[fieldName] ?? '')}
+                onChangeText={(text) => onChange({ [fieldName]: parsePoints(text) })}
+                style={[styles.input, isAhead && styles.ahead]}
+              />
+            </Column>
           );
         })}
       </Row>
