@@ -18,6 +18,7 @@ function createProject(platform) {
     roots: ['<rootDir>/__tests__'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   };
 }

@@ -10,7 +10,13 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-globalThis.WebSocket = globalThis.NodeWebSocket;
+// Unlike a phone's WebSocket, ws throws an error event that has no listener.
+globalThis.WebSocket = class extends globalThis.NodeWebSocket {
+  constructor(url) {
+    super(url);
+    this.on('error', () => {});
+  }
+};
 
 // Hermes lacks these, and Node must not hide that.
 for (const name of [

@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 
@@ -43,6 +44,8 @@ async def run_job(job: Job, runtime: Runtime) -> None:
         await job.run(runtime)
     except ServiceUnavailableError as error:
         logger.warning("job_postponed", job=job.run.__name__, reason=error.message)
+    except asyncio.CancelledError:
+        logger.info("job_interrupted_by_shutdown", job=job.run.__name__)
     except Exception:
         logger.exception("job_failed", job=job.run.__name__)
 
