@@ -21,6 +21,10 @@ test('the list of activities', async ({ preview, server }) => {
   const clubWithoutActivities = await noa.findClub('Negev Smash');
   await preview.openApp(`/clubs/${clubWithoutActivities.id}?section=activities`, noa);
   await preview.captureScreen('activities-empty');
+
+  const glassHouse = await noa.findClub('The Glass House');
+  await preview.openApp(`/clubs/${glassHouse.id}?section=activities`, noa);
+  await preview.getControl(t('activities.filters.tournament')).click();
   await preview.getControl(t('activities.filters.ownLevel')).click();
   await preview.captureScreen('activities-no-matches');
 

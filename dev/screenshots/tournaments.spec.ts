@@ -64,7 +64,7 @@ test('the bracket', async ({ preview, server }) => {
   await preview.setOffline(false);
 
   const maya = await server.signIn(MAYA_PHONE);
-  for (const winner of [noa, maya, noa]) await winReadyMatches(winner, id);
+  for (const winner of [maya, noa]) await winReadyMatches(winner, id);
   await preview.openApp(`/activities/${id}`, noa);
   await preview.page
     .getByText(t('tournaments.rounds.final'), { exact: true })

@@ -57,7 +57,9 @@ export function ActivitiesList({ clubId }: { clubId?: string }): ReactElement {
     }),
     ...CURSOR_PAGINATION,
   });
-  const emptyState = Object.values(filters).some(Boolean) ? (
+  const isFiltered = Object.values(filters).some(Boolean);
+  const isEmpty = query.data?.pages[0]?.items.length === 0;
+  const emptyState = isFiltered ? (
     <EmptyState
       icon="search"
       title={t('activities.noMatches.title')}
@@ -69,9 +71,9 @@ export function ActivitiesList({ clubId }: { clubId?: string }): ReactElement {
   );
   return (
     <>
-      <Toolbar>
+      {(isFiltered || !isEmpty) && (<Toolbar>
         <ActivityFilterChips filters={filters} onChange={setFilters} />
-      </Toolbar>
+      </Toolbar>)}
       <QueryState query={query} skeleton={<ListSkeleton />}>
         {(data) => (
           <ItemList

@@ -34,7 +34,7 @@ function buildSide(
   const isWinner = pair?.id === match.winnerPairId;
   const isUserPair = pair !== undefined && pair === findUserPair(bracket, userId);
   return {
-    label: pair ? listPairNames(pair, userId).join(', ') : placeholder,
+    label: pair ? listPairNames(pair, userId).join(t('tournaments.nameSeparator')) : placeholder,
     gamesBySet: match.sets.map((set) => set[team]),
     isWinner,
     isEmphasized: match.winnerPairId ? isWinner : isUserPair,

@@ -5,6 +5,7 @@ export const tournaments = {
     quarterFinals: 'Quarter-finals',
     roundOf: 'Round of {{pairCount}}',
   },
+  nameSeparator: ', ',
   bye: 'Bye',
   undecided: 'To be decided',
   seed: 'Seed {{seed}}',

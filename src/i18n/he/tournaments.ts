@@ -8,6 +8,7 @@ export const tournaments: Translation<typeof english> = {
     quarterFinals: 'רבע גמר',
     roundOf: 'שלב {{pairCount}} הזוגות',
   },
+  nameSeparator: ' / ',
   bye: 'עלייה אוטומטית',
   undecided: 'טרם נקבע',
   seed: 'דירוג {{seed}}',
