@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { CancellationPolicy } from '@/features/bookings/CancellationPolicy';
 import { getLocalized, t } from '@/i18n';
+import { formatClubAddress } from '@/utils/address';
 import { formatDate, formatDeadline } from '@/utils/time';
 
 import { ActivityActions } from './ActivityActions';
@@ -33,7 +34,7 @@ export function AboutSection({ activity }: { activity: ActivityDetail }): ReactE
         <ListRow
           icon="location-outline"
           title={getLocalized(club, 'name')}
-          subtitle={`${getLocalized(club, 'address')}, ${getLocalized(club, 'city')}`}
+          subtitle={formatClubAddress(club)}
           onPress={() => router.push(`/clubs/${club.id}`)}
         />
         <ListRow

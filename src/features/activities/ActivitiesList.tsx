@@ -71,9 +71,11 @@ export function ActivitiesList({ clubId }: { clubId?: string }): ReactElement {
   );
   return (
     <>
-      {(isFiltered || !isEmpty) && (<Toolbar>
-        <ActivityFilterChips filters={filters} onChange={setFilters} />
-      </Toolbar>)}
+      {(isFiltered || !isEmpty) && (
+        <Toolbar>
+          <ActivityFilterChips filters={filters} onChange={setFilters} />
+        </Toolbar>
+      )}
       <QueryState query={query} skeleton={<ListSkeleton />}>
         {(data) => (
           <ItemList

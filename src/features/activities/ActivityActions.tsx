@@ -7,6 +7,7 @@ import { QuickAction } from '@/components/QuickAction';
 import { CalendarAction } from '@/features/calendar/CalendarAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getLocalized, t } from '@/i18n';
+import { formatClubAddress } from '@/utils/address';
 import type { CalendarEvent } from '@/services/interfaces';
 
 import { CancelRegistrationSheet } from './CancelRegistrationSheet';
@@ -14,10 +15,9 @@ import { useIsRegistrationOpen } from './status';
 import { useShareActivity } from './useShareActivity';
 
 function buildCalendarEvent(activity: Activity): CalendarEvent {
-  const addressFields = ['name', 'address', 'city'] as const;
   return {
     title: getLocalized(activity, 'title'),
-    location: addressFields.map((field) => getLocalized(activity.club, field)).join(', '),
+    location: `${getLocalized(activity.club, 'name')}, ${formatClubAddress(activity.club)}`,
     start: new Date(activity.start),
     end: new Date(activity.end),
   };

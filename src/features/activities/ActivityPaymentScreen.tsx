@@ -12,7 +12,7 @@ import { PaymentForm, PaymentFormSkeleton } from '@/features/payment/PaymentForm
 import { t } from '@/i18n';
 
 import { ActivitySummary } from './ActivitySummary';
-import { HoldNotice } from './RegistrationNotice';
+import { HoldNotice } from '@/components/HoldNotice';
 import { useActivity } from './useActivity';
 
 interface RegistrationPaymentFormProps {

@@ -2,23 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { ActivityDetail, RefundReason } from '@/api/generated';
 import { Notice } from '@/components/Notice';
-import { useServerTime } from '@/hooks/useServerTime';
+import { HoldNotice } from '@/components/HoldNotice';
 import { t } from '@/i18n';
 import { formatMoney } from '@/utils/money';
-import { formatDuration } from '@/utils/time';
-
-const COUNTDOWN_INTERVAL_MS = 5000;
-
-export function HoldNotice({ holdUntil }: { holdUntil: string }): ReactElement {
-  const now = useServerTime(COUNTDOWN_INTERVAL_MS);
-  return (
-    <Notice
-      icon="time-outline"
-      title={t('payment.claim.title', { duration: formatDuration(Date.parse(holdUntil) - now) })}
-      message={t('payment.claim.message')}
-    />
-  );
-}
 
 function describeCancellation(reason: RefundReason): string {
   switch (reason) {

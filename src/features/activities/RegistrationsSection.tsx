@@ -7,9 +7,8 @@ import { listRegisteredActivitiesInfiniteOptions } from '@/api/generated/@tansta
 import { CURSOR_PAGINATION, flattenPages } from '@/api/pagination';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
-import { DateTile } from '@/components/DateTile';
 import { Column } from '@/components/Layout';
-import { ListRow } from '@/components/ListRow';
+import { ScheduleRow } from '@/components/ScheduleRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatusPill } from '@/components/StatusPill';
 import { getLocalized, t } from '@/i18n';
@@ -22,11 +21,11 @@ const PAGE_SIZE = 3;
 
 function RegistrationRow({ activity }: { activity: Activity }): ReactElement {
   return (
-    <ListRow
-      leading={<DateTile date={activity.start} />}
+    <ScheduleRow
+      start={activity.start}
       title={getLocalized(activity, 'title')}
       subtitle={joinDetails(formatTime(activity.start), getLocalized(activity.club, 'name'))}
-      trailing={
+      pill={
         activity.registration?.state === 'cancelled' ? (
           <StatusPill tone="error" label={t('activities.status.cancelled')} />
         ) : (

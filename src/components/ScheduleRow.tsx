@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CARD_PADDING, Spacing } from '@/constants/theme';
+
+import { DateTile } from './DateTile';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ScheduleRowProps {
+  start: string;
+  title: string;
+  subtitle: string;
+  /** Moves below the texts where the row is narrow. */
+  pill: ReactNode;
+  onPress: () => void;
+}
+
+export function ScheduleRow({
+  start,
+  title,
+  subtitle,
+  pill,
+  onPress,
+}: ScheduleRowProps): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <DateTile date={start} />
+      <Row isFlexible isWrapping gap="xs">
+        <Column style={styles.texts}>
+          <Text variant="label">{title}</Text>
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        </Column>
+        {pill}
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Spacing.md,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 10,
+  },
+  texts: { flexGrow: 1, flexBasis: 140 },
+});
