@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Spacing } from '@/constants/theme';
@@ -11,8 +11,8 @@ import { Touchable } from './Touchable';
 const DAY_COUNT = 15;
 const TILE_MARGIN = 3;
 const ITEM_WIDTH = 50 + 2 * TILE_MARGIN;
-/** This many tiles fit before the selected one on the narrowest phone. */
-const LEADING_TILE_COUNT = 4;
+/** This many tiles stay visible before the selected one. */
+const LEADING_TILE_COUNT = 3;
 
 interface DayStripProps {
   date: string | null;
@@ -24,15 +24,26 @@ export function DayStrip({ date, onChange }: DayStripProps): ReactElement {
   const today = getLocalDate();
   const days = Array.from({ length: DAY_COUNT }, (_, index) => addDays(today, index));
   if (date && date > today && !days.includes(date)) days.push(date);
-  const [firstIndex] = useState(Math.max(days.indexOf(date ?? today) - LEADING_TILE_COUNT, 0));
+  const list = useRef<FlatList<string>>(null);
+  const firstVisibleIndex = Math.max(days.indexOf(date ?? today) - LEADING_TILE_COUNT, 0);
+  const [initialIndex] = useState(firstVisibleIndex);
+  const scrolledIndex = useRef(initialIndex);
+
+  useEffect(() => {
+    if (scrolledIndex.current === firstVisibleIndex) return;
+    scrolledIndex.current = firstVisibleIndex;
+    list.current?.scrollToIndex({ index: firstVisibleIndex });
+  }, [firstVisibleIndex]);
+
   return (
     <FlatList
+      ref={list}
       horizontal
       showsHorizontalScrollIndicator={false}
       data={days}
       keyExtractor={(day) => day}
       initialNumToRender={days.length}
-      initialScrollIndex={firstIndex}
+      initialScrollIndex={initialIndex}
       getItemLayout={(_, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
       style={styles.list}
       contentContainerStyle={styles.content}

@@ -3,7 +3,7 @@ import { buildGridLayout, findInitialRowIndex } from '@/features/clubs/grid/grid
 import { buildGridSlot, SECOND_COURT } from '../../../dev/fakeServer/fixtures/clubs';
 import { COURT } from '../../../dev/fakeServer/fixtures/core';
 
-const CLOCK_TIMES = ['18:00', '18:30', '19:00', '19:30'];
+const CLOCK_TIMES = ['18:00', '18:30', '19:00', '19:30', '20:00', '20:30', '21:00'];
 
 function buildLayout(states, currentTime = '08:00') {
   const slots = states.map((state, index) => buildGridSlot(COURT, CLOCK_TIMES[index], { state }));
@@ -18,6 +18,12 @@ test('consecutive taken slots form one cell, and free slots do not', () => {
   const layout = buildLayout(['booked', 'booked', 'free', 'free']);
 
   expect(listCells(layout)).toEqual(['booked × 2', 'free × 1', 'free × 1']);
+});
+
+test('a cell spans at most six rows', () => {
+  const layout = buildLayout(Array(7).fill('booked'));
+
+  expect(listCells(layout)).toEqual(['booked × 6', 'booked × 1']);
 });
 
 test('a slot counts as started from its start time', () => {

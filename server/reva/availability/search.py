@@ -12,14 +12,13 @@ from datetime import date, datetime
 from uuid import UUID
 
 from cachetools import LRUCache
-from sqlalchemy import BigInteger, Text, Uuid, any_, bindparam, cast, exists, func, select
+from sqlalchemy import BigInteger, Text, Uuid, any_, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.availability.models import AvailabilityVersion, CourtReservation
 from reva.availability.reservations import MAX_SLOT_DURATION
 from reva.availability.schemas import MAX_TIMES_PER_CLUB, SlotSearch
-from reva.availability.slots import IS_ACTIVE_SLOT_COURT, IS_SLOT_RESERVATION
 from reva.clubs.models import Club, Court, Slot
 from reva.core.clock import get_day_bounds
 from reva.core.sql_json import build_json_object, format_json_instant
@@ -49,26 +48,32 @@ club_days_by_date_and_duration: LRUCache[tuple[date, int], ClubDays] = LRUCache(
 SELECT_VERSIONS = select(Club.id, func.coalesce(AvailabilityVersion.version, 0)).outerjoin(
     AvailabilityVersion
 )
-# The second condition lets PostgreSQL read the day's reservations once, instead of once per slot.
-IS_RESERVED = exists().where(
-    IS_SLOT_RESERVATION,
-    CourtReservation.time_range.overlaps(
-        func.tstzrange(bindparam("day_start"), bindparam("latest_end"))
-    ),
+DAY_RANGE = func.tstzrange(bindparam("day_start"), bindparam("latest_end"))
+RESERVED_RANGES = (
+    select(func.coalesce(func.range_agg(CourtReservation.time_range), func.tstzmultirange()))
+    .where(CourtReservation.court_id == Court.id, CourtReservation.time_range.overlaps(DAY_RANGE))
+    .label("reserved_ranges")
+)
+# Materialised, so that reservations are read once per court instead of once per slot.
+COURTS = (
+    select(Court.id, Court.club_id, Court.sort_index, RESERVED_RANGES)
+    .where(Court.club_id == any_(bindparam("club_ids", type_=ARRAY(Uuid))), Court.is_active)
+    .cte("searched_courts")
+    .prefix_with("MATERIALIZED")
+    .c
 )
 CHEAPEST_FREE_SLOTS = (
-    select(Court.club_id, Slot.id, Slot.start, Slot.price_agorot)
-    .ext(distinct_on(Court.club_id, Slot.start))
-    .join_from(Slot, Court, IS_ACTIVE_SLOT_COURT)
+    select(COURTS.club_id, Slot.id, Slot.start, Slot.price_agorot)
+    .ext(distinct_on(COURTS.club_id, Slot.start))
     .where(
-        Court.club_id == any_(bindparam("club_ids", type_=ARRAY(Uuid))),
+        Slot.court_id == COURTS.id,
         Slot.start >= bindparam("day_start"),
         Slot.start < bindparam("day_end"),
         Slot.duration_min == bindparam("duration_min"),
         ~Slot.is_taken_at_club,
-        ~IS_RESERVED,
+        ~COURTS.reserved_ranges.bool_op("&&")(func.tstzrange(Slot.start, Slot.end)),
     )
-    .order_by(Court.club_id, Slot.start, Slot.price_agorot, Court.sort_index)
+    .order_by(COURTS.club_id, Slot.start, Slot.price_agorot, COURTS.sort_index)
     .subquery()
     .c
 )

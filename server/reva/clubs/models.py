@@ -57,8 +57,8 @@ class Slot(Entity):
 
     # No foreign key: the feed can deliver a slot before its court.
     court_id: Mapped[UUID]
-    start: Mapped[datetime] = mapped_column(index=True)
-    end: Mapped[datetime]
+    start: Mapped[datetime]
+    end: Mapped[datetime] = mapped_column(index=True)
     duration_min: Mapped[int]
     price_agorot: Mapped[int]
     is_taken_at_club: Mapped[bool] = mapped_column(default=False)

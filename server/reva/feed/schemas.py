@@ -53,9 +53,12 @@ class ItemEnvelope(FeedSchema):
 
     @field_validator("modified")
     @classmethod
-    def pad_integer(cls, modified: str) -> str:
-        """Pad an integer with zeros, so that text order equals numeric order."""
-        return modified.zfill(MAX_MODIFIED_DIGITS) if modified.isdecimal() else modified
+    def pad_number(cls, modified: str) -> str:
+        """Pad a number with zeros, so that text order equals numeric order."""
+        integer_part, _, fraction = modified.partition(".")
+        if not (integer_part + fraction).isdecimal():
+            return modified
+        return integer_part.zfill(MAX_MODIFIED_DIGITS) + fraction.rstrip("0")
 
 
 class ItemData(FeedSchema):

@@ -27,8 +27,7 @@ MATCHING_SLOT_ID = (
         Slot.duration_min == SlotAlert.duration_min,
         IS_FREE_SLOT,
     )
-    # Ordering by the end keeps PostgreSQL off the index on start, which spans every club.
-    .order_by(Slot.end, Slot.price_agorot, Court.sort_index)
+    .order_by(Slot.start, Slot.price_agorot, Court.sort_index)
     .limit(1)
     .scalar_subquery()
 )

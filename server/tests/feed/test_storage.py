@@ -108,7 +108,8 @@ async def test_slot_change_does_not_cancel_booking(feed, player, item):
 
 
 @pytest.mark.parametrize(
-    ("newer", "older"), [(10, 9), ("10", 9), ("2027-01-09T08:00:00Z", "2027-01-08T09:00:00Z")]
+    ("newer", "older"),
+    [(10, 9), ("10", 9), (10.0, 9.5), ("2027-01-09T08:00:00Z", "2027-01-08T09:00:00Z")],
 )
 async def test_older_item_is_ignored(feed, newer, older):
     await feed.publish_page(build_slot_item(modified=newer, price=300))

@@ -4,7 +4,7 @@ import type { SlotDuration } from '@/api/generated';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { formatMinutes } from '@/utils/time';
 
-export const DURATIONS_MIN: readonly SlotDuration[] = [60, 90, 120];
+const DURATIONS_MIN: readonly SlotDuration[] = [60, 90, 120];
 export const DEFAULT_DURATION_MIN: SlotDuration = 90;
 
 interface DurationControlProps {

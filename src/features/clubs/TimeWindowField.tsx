@@ -4,9 +4,8 @@ import { Column } from '@/components/Layout';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
-import { formatMinuteOfDay } from '@/utils/time';
 
-import { type TimeWindow, WHOLE_DAY, WINDOW_STEP_MIN } from './timeWindow';
+import { formatWindowBound, type TimeWindow, WHOLE_DAY, WINDOW_STEP_MIN } from './timeWindow';
 
 interface TimeStepperProps {
   label: string;
@@ -33,7 +32,7 @@ function TimeStepper({ label, value, minimum, maximum, onChange }: TimeStepperPr
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant="heading">{formatMinuteOfDay(value)}</Text>
+      <Text variant="heading">{formatWindowBound(value)}</Text>
     </Stepper>
   );
 }

@@ -17,7 +17,6 @@ export interface SlotCriteria extends TimeWindow {
 export const WINDOW_STEP_MIN = 30;
 export const WHOLE_DAY: TimeWindow = { fromMin: 0, toMin: 24 * 60 };
 export const WINDOW_PRESETS = [
-  { name: 'any', window: WHOLE_DAY },
   { name: 'morning', window: { fromMin: 6 * 60, toMin: 12 * 60 } },
   { name: 'afternoon', window: { fromMin: 12 * 60, toMin: 17 * 60 } },
   { name: 'evening', window: { fromMin: 17 * 60, toMin: 24 * 60 } },
@@ -32,9 +31,15 @@ export function getMinuteOfDay(time: TimeValue): number {
   return Number(hours) * 60 + Number(minutes);
 }
 
+/** The end of the day is "24:00", to tell it from the start. */
+export function formatWindowBound(minuteOfDay: number): string {
+  return minuteOfDay === WHOLE_DAY.toMin ? '24:00' : formatMinuteOfDay(minuteOfDay);
+}
+
 /** Returns "Evening" or "18:00–20:00". */
 export function formatWindow(window: TimeWindow): string {
+  if (isSameWindow(window, WHOLE_DAY)) return t('clubs.timeFilter.presets.any');
   const preset = WINDOW_PRESETS.find((item) => isSameWindow(item.window, window));
   if (preset) return t(`clubs.timeFilter.presets.${preset.name}`);
-  return isolateLtr(`${formatMinuteOfDay(window.fromMin)}–${formatMinuteOfDay(window.toMin)}`);
+  return isolateLtr(`${formatWindowBound(window.fromMin)}–${formatWindowBound(window.toMin)}`);
 }

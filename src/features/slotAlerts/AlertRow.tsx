@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { formatWindow } from '@/features/clubs/timeWindow';
 import { getLocalized, t } from '@/i18n';
 import { isolateName, joinDetails, joinNames } from '@/utils/text';
-import { formatMinutes } from '@/utils/time';
+import { formatDate, formatMinutes } from '@/utils/time';
 
 interface AlertRowProps {
   alert: Omit<SlotAlert, 'id'>;
@@ -25,6 +25,7 @@ export function AlertRow({ alert, trailing }: AlertRowProps): ReactElement {
         leading={<DateTile date={alert.date} />}
         title={formatAlertClubs(alert) || t('slotAlerts.noClub')}
         subtitle={joinDetails(
+          formatDate(alert.date, 'dayMonth'),
           formatWindow(alert),
           formatMinutes(alert.durationMin),
           alert.court ? getLocalized(alert.court, 'name') : t('slotAlerts.anyCourt'),

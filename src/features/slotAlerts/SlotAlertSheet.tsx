@@ -80,15 +80,15 @@ export function SlotAlertSheet({
         {t('slotAlerts.explanation')}
       </Text>
       <AlertRow alert={{ ...body, clubs: selectedClubs, court: court ?? null }} />
+      {criteria.toMin - criteria.fromMin > WINDOW_STEP_MIN && (
+        <TimeWindowField value={window} bounds={criteria} onChange={setWindow} />
+      )}
       {clubs.length > 1 && (
         <ClubChecklist
           clubs={clubs.slice(0, MAX_CLUBS_PER_ALERT)}
           selectedIds={clubIds}
           onChange={setClubIds}
         />
-      )}
-      {criteria.toMin - criteria.fromMin > WINDOW_STEP_MIN && (
-        <TimeWindowField value={window} bounds={criteria} onChange={setWindow} />
       )}
       <PushPermissionPrompt message={t('slotAlerts.pushPrompt')} isDenialShown />
     </Sheet>

@@ -83,7 +83,7 @@ export function SlotAlertsScreen(): ReactElement {
                 action={{ label: t('slotAlerts.findCourt'), onPress: () => openTab('/clubs') }}
               />
             }
-            ListFooterComponent={
+            ListHeaderComponent={
               items.length > 0 ? (
                 <Column gap="md">
                   <Hint

@@ -197,7 +197,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_slots")),
     )
     op.create_index(op.f("ix_slots_court_id_start"), "slots", ["court_id", "start"], unique=False)
-    op.create_index(op.f("ix_slots_start"), "slots", ["start"], unique=False)
+    op.create_index(op.f("ix_slots_end"), "slots", ["end"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1191,7 +1191,7 @@ def downgrade() -> None:
     op.drop_table("verification_codes")
     op.drop_index(op.f("ix_users_game_reminder_min"), table_name="users")
     op.drop_table("users")
-    op.drop_index(op.f("ix_slots_start"), table_name="slots")
+    op.drop_index(op.f("ix_slots_end"), table_name="slots")
     op.drop_index(op.f("ix_slots_court_id_start"), table_name="slots")
     op.drop_table("slots")
     op.drop_table("reminder_cursors")

@@ -56,7 +56,7 @@ export function ClubTitle({ club, isLive }: { club: Club; isLive: boolean }): Re
   return (
     <Column>
       <Row justify="space-between">
-        <Text role="heading" variant="title" isCompact adjustsFontSizeToFit minimumFontScale={0.7}>
+        <Text role="heading" variant="title" isCompact numberOfLines={2}>
           {getLocalized(club, 'name')}
         </Text>
         {isLive && <StatusPill icon="radio-button-on" label={t('clubs.live')} />}

@@ -26,7 +26,7 @@ export function PhotoPager({ urls }: { urls: string[] }): ReactElement {
         data={urls}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={updatePhotoIndex}
-        renderItem={({ item }) => <ClubPhoto url={item} style={{ width, height: '100%' }} />}
+        renderItem={({ item }) => <ClubPhoto url={item} style={{ width }} />}
       />
       <View aria-hidden style={styles.counter}>
         <StatusPill tone="overlay" label={isolateLtr(`${photoIndex + 1} / ${urls.length}`)} />

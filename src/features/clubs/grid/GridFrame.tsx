@@ -1,10 +1,17 @@
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
-import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Animated,
+  type ScaledSize,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Court } from '@/api/generated';
 import { Text } from '@/components/Text';
-import { Spacing } from '@/constants/theme';
+import { MAX_LABEL_FONT_SCALE, Spacing } from '@/constants/theme';
 import { getLocalized } from '@/i18n';
 
 import { type GridRow, ROW_HEIGHT } from './gridLayout';
@@ -16,11 +23,12 @@ const MIN_COLUMN_WIDTH = 80;
 const INITIAL_ROW_MARGIN = ROW_HEIGHT / 4;
 
 /** If the courts do not all fit, half of a column shows that the grid scrolls sideways. */
-function getColumnWidth(windowWidth: number, courtCount: number): number {
-  const viewportWidth = windowWidth - Spacing.lg - TIME_COLUMN_WIDTH;
+function getColumnWidth({ width, fontScale }: ScaledSize, courtCount: number): number {
+  const minWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
+  const viewportWidth = width - Spacing.lg - TIME_COLUMN_WIDTH;
   const fittedWidth = (viewportWidth - Spacing.lg) / courtCount;
-  if (fittedWidth >= MIN_COLUMN_WIDTH) return fittedWidth;
-  return viewportWidth / (Math.round(viewportWidth / MIN_COLUMN_WIDTH) - 0.5);
+  if (fittedWidth >= minWidth) return fittedWidth;
+  return viewportWidth / (Math.round(viewportWidth / minWidth) - 0.5);
 }
 
 interface GridFrameProps {
@@ -43,7 +51,7 @@ export function GridFrame({
   children,
 }: GridFrameProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const columnWidth = getColumnWidth(useWindowDimensions().width, courts.length);
+  const columnWidth = getColumnWidth(useWindowDimensions(), courts.length);
   const scrollView = useRef<ScrollView>(null);
   const hasScrolledToInitialRow = useRef(false);
   const [scrollOffset] = useState(() => new Animated.Value(0));

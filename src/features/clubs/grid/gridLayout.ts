@@ -3,6 +3,8 @@ import type { Court, Slot } from '@/api/generated';
 import { getMinuteOfDay, type TimeWindow, WHOLE_DAY, WINDOW_STEP_MIN } from '../timeWindow';
 
 export const ROW_HEIGHT = 48;
+/** A longer cell could fill a small screen without showing its label. */
+const MAX_CELL_ROW_COUNT = 6;
 
 export interface GridRow extends TimeWindow {
   start: string;
@@ -40,8 +42,12 @@ function buildCells(courtSlots: Slot[], rows: GridRow[], startedRowCount: number
     if (!slot) return;
     const state = rowIndex < startedRowCount ? 'started' : slot.state;
     const previous = cells.at(-1);
-    const isAdjacent = previous && previous.rowIndex + previous.rowCount === rowIndex;
-    if (isAdjacent && previous.state === state && state !== 'free') previous.rowCount += 1;
+    const extendsPrevious =
+      state !== 'free' &&
+      previous?.state === state &&
+      previous.rowIndex + previous.rowCount === rowIndex &&
+      previous.rowCount < MAX_CELL_ROW_COUNT;
+    if (extendsPrevious) previous.rowCount += 1;
     else cells.push({ slot, state, rowIndex, rowCount: 1 });
   });
   return cells;
@@ -64,11 +70,10 @@ export function listFreeRowIndexes({ columns }: GridLayout): number[] {
   );
 }
 
-/** Returns the first row from `fromMin` on with a free slot, or else the first row to come. */
+/** Of the rows to come from `fromMin` on, returns the first with a free slot, or else the first. */
 export function findInitialRowIndex(layout: GridLayout, fromMin: number): number {
-  const freeRowIndexes = new Set(listFreeRowIndexes(layout));
-  const rowIndex = layout.rows.findIndex(
-    (row, index) => row.fromMin >= fromMin && freeRowIndexes.has(index),
-  );
-  return Math.max(rowIndex, layout.startedRowCount);
+  const windowRowIndex = layout.rows.findIndex((row) => row.fromMin >= fromMin);
+  const firstRowIndex = Math.max(windowRowIndex, layout.startedRowCount);
+  const freeRowIndexes = listFreeRowIndexes(layout).filter((index) => index >= firstRowIndex);
+  return freeRowIndexes.length > 0 ? Math.min(...freeRowIndexes) : firstRowIndex;
 }

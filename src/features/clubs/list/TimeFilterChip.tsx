@@ -12,7 +12,7 @@ import { formatMinutes } from '@/utils/time';
 import { DEFAULT_DURATION_MIN, DurationControl } from '../DurationControl';
 import { formatWindow, isSameWindow, WHOLE_DAY, WINDOW_PRESETS } from '../timeWindow';
 import { TimeWindowField } from '../TimeWindowField';
-import { hasTimeFilter, type TimeFilter } from './filters';
+import { hasTimeFilter, NO_TIME_FILTER, type TimeFilter } from './filters';
 
 interface TimeFilterProps {
   filter: TimeFilter;
@@ -27,17 +27,28 @@ function TimeFilterSheet({
   const [window, setWindow] = useState(filter.window);
   const [durationMin, setDurationMin] = useState(filter.durationMin);
 
-  function applyFilter(): void {
-    onChange({ window, durationMin });
+  function applyFilter(newFilter: TimeFilter): void {
+    onChange(newFilter);
     onClose();
   }
 
+  const footer = (
+    <>
+      <Button
+        label={t('clubs.timeFilter.apply')}
+        onPress={() => applyFilter({ window, durationMin })}
+      />
+      {hasTimeFilter(filter) && (
+        <Button
+          variant="plain"
+          label={formatWindow(WHOLE_DAY)}
+          onPress={() => applyFilter(NO_TIME_FILTER)}
+        />
+      )}
+    </>
+  );
   return (
-    <Sheet
-      title={t('clubs.timeFilter.title')}
-      onClose={onClose}
-      footer={<Button label={t('clubs.timeFilter.apply')} onPress={applyFilter} />}
-    >
+    <Sheet title={t('clubs.timeFilter.title')} onClose={onClose} footer={footer}>
       <ScrollRow>
         {WINDOW_PRESETS.map((preset) => (
           <Chip

@@ -19,13 +19,8 @@ export interface ClubFilters extends TimeFilter {
   date: string | null;
 }
 
-const NO_FILTERS: ClubFilters = {
-  searchText: '',
-  setting: null,
-  date: null,
-  window: WHOLE_DAY,
-  durationMin: DEFAULT_DURATION_MIN,
-};
+export const NO_TIME_FILTER: TimeFilter = { window: WHOLE_DAY, durationMin: DEFAULT_DURATION_MIN };
+const NO_FILTERS: ClubFilters = { ...NO_TIME_FILTER, searchText: '', setting: null, date: null };
 /** Punctuation, accents, Hebrew vowel points and direction marks. */
 const IGNORED_CHARACTERS = /[\p{P}\p{M}\p{Cf}]/gu;
 
