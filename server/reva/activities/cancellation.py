@@ -1,14 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.activities.errors import RegistrationCancelledError
 from reva.activities.lifecycle import (
     clear_partner_choices,
     close_registration,
-    lock_activity_rows,
     lock_registration,
 )
 from reva.activities.models import Activity, ActivityState, Registration, RegistrationState
@@ -17,7 +15,7 @@ from reva.activities.notifications import (
     ActivityTemplate,
     notify_participants,
 )
-from reva.activities.rules import is_registration_open, require_open_registration
+from reva.activities.rules import require_open_registration
 from reva.activities.schemas import RegistrationRefundQuote
 from reva.clubs.rules import compute_refund, get_refund_percent, parse_tiers
 from reva.core.errors import NotFoundError
@@ -138,34 +136,3 @@ async def cancel_activity(
     activity.cancellation_reason = reason
     for registration in activity.active_registrations:
         await revoke_registration(session, activity, registration, reason, template, now)
-
-
-async def quote_user_cancellations(
-    session: AsyncSession, user_id: UUID, now: datetime
-) -> list[RegistrationRefundQuote]:
-    """Quote every registration that the user can still cancel, ordered by club id."""
-    rows = await session.execute(
-        select(Registration, Activity)
-        .join(Activity)
-        .where(
-            Registration.user_id == user_id,
-            Registration.state != RegistrationState.CANCELLED,
-            Activity.start > now,
-        )
-        .order_by(Registration.club_id, Activity.start)
-    )
-    return [
-        await quote_cancellation(session, registration, now)
-        for registration, activity in rows.all()
-        if is_registration_open(activity, now)
-    ]
-
-
-async def cancel_user_registrations(session: AsyncSession, user_id: UUID, now: datetime) -> None:
-    """Apply `quote_user_cancellations`, for the deletion of an account."""
-    quotes = await quote_user_cancellations(session, user_id, now)
-    await lock_activity_rows(session, [quote.activity_id for quote in quotes])
-    for quote in quotes:
-        await cancel_registration_by_player(
-            session, quote.registration_id, quote.refund_agorot, now
-        )

@@ -4,7 +4,7 @@ from uuid import UUID
 import pytest
 from sqlalchemy import update
 
-from reva.activities.cancellation import cancel_registration_by_club, cancel_user_registrations
+from reva.activities.cancellation import cancel_registration_by_club
 from reva.clubs.models import Club
 from tests.support.activities import (
     ACTIVITY_START,
@@ -114,12 +114,3 @@ async def test_cancellation_by_club_ignores_policy(player, payment, runtime):
         await cancel_registration_by_club(session, UUID(payment["registrationId"]), ACTIVITY_START)
 
     assert await list_refund_amounts(player, payment) == [9001]
-
-
-async def test_cancelling_all_registrations_of_user_follows_policy(player, payment, runtime):
-    now = ACTIVITY_START - timedelta(hours=13)
-
-    async with runtime.database.begin_transaction() as session:
-        await cancel_user_registrations(session, UUID(player.id), now)
-
-    assert await list_refund_amounts(player, payment) == [4501]
