@@ -39,6 +39,11 @@ test('play', async ({ preview, server }) => {
     .first()
     .scrollIntoViewIfNeeded();
   await preview.captureScreen('games-nearby');
+
+  await preview.openApp(`/clubs/${(await noa.findClub()).id}?section=games`, noa);
+  await preview.captureScreen('games-at-club');
+  await preview.openApp(`/clubs/${(await noa.findClub('Negev Smash')).id}?section=games`, noa);
+  await preview.captureScreen('games-at-club-empty');
 });
 
 test('open game', async ({ preview, server }) => {

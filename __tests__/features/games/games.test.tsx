@@ -211,3 +211,13 @@ describe('Games near you', () => {
     expect(await findText('1 seat left')).toBeOnTheScreen();
   });
 });
+
+test('Create open game on Club detail switches to the slots of that club', async () => {
+  server.setResponse(`GET /clubs/${GAME.club.id}`, buildClub());
+  await renderScreen(server, `/clubs/${GAME.club.id}?section=games`);
+
+  await pressControl('Create open game');
+
+  expect(await findText('For your open game')).toBeOnTheScreen();
+  expect(queryText('Join game')).toBeNull();
+});

@@ -33,8 +33,16 @@ IS_VISIBLE = (
     & exists().where(User.id == Booking.organiser_id, User.state == UserState.ACTIVE)
     & ~SEAT_EXISTS.where(Share.user_id.in_(select_blocked_ids(VIEWER_ID)))
 )
-IS_UPCOMING = (Booking.start > NOW) & (
-    (Booking.state == BookingState.CONFIRMED) | (IS_PENDING & (Booking.hold_until > NOW))
+# Selecting the active states instead makes PostgreSQL expect so few rows that it reads and sorts
+# every upcoming game, when it could stop after one page of the index.
+IS_UPCOMING = (
+    (Booking.start > NOW)
+    & (Booking.state != BookingState.CANCELLED)
+    & (Booking.state != BookingState.EXPIRED)
+    & ~(IS_PENDING & (Booking.hold_until <= NOW))
+)
+IS_AFTER_CURSOR = tuple_(Booking.start, Booking.id) > tuple_(
+    bindparam("after_start", type_=Booking.start.type), bindparam("after_id", type_=Uuid())
 )
 VIEWER_LEVEL = select(User.level_tenths).where(User.id == VIEWER_ID).scalar_subquery()
 IS_JOINABLE = (
@@ -52,10 +60,6 @@ SELECT_PAGE_IDS = (
         IS_UPCOMING,
         Booking.level_max_tenths >= bindparam("level_min_tenths"),
         Booking.level_min_tenths <= bindparam("level_max_tenths"),
-        tuple_(Booking.start, Booking.id)
-        > tuple_(
-            bindparam("after_start", type_=Booking.start.type), bindparam("after_id", type_=Uuid())
-        ),
     )
     .order_by(Booking.start, Booking.id)
     .limit(bindparam("row_count"))
@@ -64,9 +68,13 @@ SELECT_PAGE_IDS = (
 
 
 @cache
-def build_page_statement(*, has_date: bool, has_clubs: bool, is_joinable: bool) -> Select[Any]:
+def build_page_statement(
+    *, has_cursor: bool, has_date: bool, has_clubs: bool, is_joinable: bool
+) -> Select[Any]:
     """Select the ids first, so that JSON is built for the rows of one page only."""
     page_ids = SELECT_PAGE_IDS
+    if has_cursor:
+        page_ids = page_ids.where(IS_AFTER_CURSOR)
     if has_date:
         page_ids = page_ids.where(
             Booking.start >= bindparam("day_start"), Booking.start < bindparam("day_end")
@@ -90,10 +98,13 @@ def redact_invitees(game: schemas.Booking, viewer_id: UUID) -> schemas.Booking:
 async def list_games(
     session: AsyncSession, settings: Settings, viewer_id: UUID, query: GameQuery, now: datetime
 ) -> Page[schemas.Booking]:
-    after = decode_cursor(query.cursor) if query.cursor else SortKey(now, UUID(int=0))
+    after_start, after_id = decode_cursor(query.cursor) if query.cursor else (None, None)
     day_start, day_end = get_day_bounds(query.date) if query.date else (None, None)
     statement = build_page_statement(
-        has_date=bool(query.date), has_clubs=bool(query.club_ids), is_joinable=query.is_joinable
+        has_cursor=bool(query.cursor),
+        has_date=bool(query.date),
+        has_clubs=bool(query.club_ids),
+        is_joinable=query.is_joinable,
     )
     games = await read_bookings(
         session,
@@ -106,8 +117,8 @@ async def list_games(
         day_start=day_start,
         day_end=day_end,
         club_ids=query.club_ids,
-        after_start=after.time,
-        after_id=after.id,
+        after_start=after_start,
+        after_id=after_id,
         row_count=query.limit + 1,
     )
     return build_page(

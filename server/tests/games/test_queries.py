@@ -46,6 +46,14 @@ async def test_game_is_not_listed_once_hold_has_ended(factory, player, clock):
     assert await list_game_ids(player) == []
 
 
+async def test_expired_game_is_not_listed(factory, player, run_jobs):
+    game = await create_open_game(factory)
+
+    await run_jobs(at=game.booking["holdUntil"])
+
+    assert await list_game_ids(player) == []
+
+
 async def test_started_game_is_not_listed(factory, player, clock):
     game = await create_open_game(factory)
     await game.organiser.cover_rest(game.booking)

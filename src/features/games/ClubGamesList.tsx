@@ -7,7 +7,7 @@ import { GameList, useGames } from './GameList';
 
 function createGameAtClub(): void {
   setBookingDraft({ visibility: 'open', invitees: [] });
-  router.setParams({ section: 'book' });
+  router.setParams({ section: 'courts' });
 }
 
 export function ClubGamesList({ clubId }: { clubId: string }): ReactElement {

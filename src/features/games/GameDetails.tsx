@@ -10,7 +10,6 @@ import { ListRow } from '@/components/ListRow';
 import { Hint } from '@/components/Notice';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
-import { CancellationPolicy } from '@/features/bookings/CancellationPolicy';
 import { buildCourtSeat } from '@/features/bookings/shares';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
 import { getLocalized, t } from '@/i18n';
@@ -74,7 +73,7 @@ export function GameDetails({ game }: { game: Booking }): ReactElement {
             : t('games.detail.confirmedHint')
         }
       />
-      <CancellationPolicy terms={game} />
+      <Hint icon="arrow-undo-outline" message={t('games.detail.leaveHint')} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { t } from '@/i18n';
 
@@ -11,16 +11,30 @@ export interface NoGamesProps {
 }
 
 export function NoGames({ onCreate, onClearFilters }: NoGamesProps): ReactElement {
+  const createAction: ButtonProps = {
+    label: t('games.create'),
+    icon: 'add',
+    requiresNetwork: true,
+    onPress: onCreate,
+  };
+  if (!onClearFilters) {
+    return (
+      <EmptyState
+        icon="tennisball"
+        title={t('games.emptyTitle')}
+        message={t('games.emptyMessage')}
+        action={createAction}
+      />
+    );
+  }
   return (
     <EmptyState
-      icon="tennisball"
-      title={t(onClearFilters ? 'games.noResultsTitle' : 'games.emptyTitle')}
-      message={t(onClearFilters ? 'games.noResultsMessage' : 'games.emptyMessage')}
-      action={{ label: t('games.create'), icon: 'add', requiresNetwork: true, onPress: onCreate }}
+      icon="search"
+      title={t('games.noResultsTitle')}
+      message={t('games.noResultsMessage')}
+      action={{ label: t('games.filters.clear'), onPress: onClearFilters }}
     >
-      {onClearFilters && (
-        <Button variant="plain" label={t('games.filters.clear')} onPress={onClearFilters} />
-      )}
+      <Button variant="secondary" {...createAction} />
     </EmptyState>
   );
 }

@@ -14,6 +14,7 @@ import { formatLevel, isolateLtr } from '@/utils/text';
 import { formatMinuteOfDay, formatWeekday } from '@/utils/time';
 
 import { describeDistance } from './matchReasons';
+import { ScoreRing } from './ScoreRing';
 
 const FACTOR_NAMES = ['level', 'availability', 'style', 'distance'] as const;
 
@@ -45,8 +46,13 @@ export function MatchBreakdown({ match }: { match: Partner }): ReactElement {
   };
   return (
     <>
-      <SectionHeader title={t('partners.profile.matchTitle')} />
       <Card>
+        <Row justify="space-between">
+          <Text role="heading" variant="heading">
+            {t('partners.profile.matchTitle')}
+          </Text>
+          <ScoreRing score={match.score} />
+        </Row>
         {FACTOR_NAMES.map((name) => (
           <Column key={name} accessible gap="xs">
             <Row justify="space-between">

@@ -27,9 +27,7 @@ function editAvailability(): void {
   router.push('/profile?section=availability');
 }
 
-function AvailabilityPrompt(): ReactElement | null {
-  const blockCount = useProfile().data?.availability.length;
-  if (blockCount !== 0) return null;
+function AvailabilityPrompt(): ReactElement {
   return (
     <Notice
       tone="success"
@@ -51,6 +49,8 @@ export function MatchesScreen(): ReactElement {
   // A player whose score drops between two requests can be on both pages.
   const loadedPartners = query.data ? flattenPages(query.data) : [];
   const partners = [...new Map(loadedPartners.map((item) => [item.userId, item])).values()];
+  const hasNoAvailability = useProfile().data?.availability.length === 0;
+  const isPromptShown = isSuggested && hasNoAvailability && partners.length > 0;
   const emptyState = isSuggested ? (
     <EmptyState
       icon="people"
@@ -86,7 +86,7 @@ export function MatchesScreen(): ReactElement {
             data={partners}
             keyExtractor={(partner) => partner.userId}
             renderItem={({ item }) => <PartnerCard partner={item} />}
-            ListHeaderComponent={isSuggested && partners.length > 0 ? <AvailabilityPrompt /> : null}
+            ListHeaderComponent={isPromptShown ? <AvailabilityPrompt /> : null}
             ListEmptyComponent={emptyState}
           />
         )}

@@ -26,17 +26,16 @@ import { formatDate } from '@/utils/time';
 
 import { MatchBreakdown } from './MatchBreakdown';
 import { PartnerActions } from './PartnerActions';
-import { ScoreRing } from './ScoreRing';
 
-const AVATAR_SIZE = 60;
+const AVATAR_SIZE = 80;
 
 function PlayerSkeleton(): ReactElement {
   return (
     <>
-      <Row gap="md">
+      <Column align="center" gap="sm">
         <Skeleton height={AVATAR_SIZE} width={AVATAR_SIZE} radius={Radius.pill} />
         <Skeleton height={28} width="50%" />
-      </Row>
+      </Column>
       <Skeleton height={72} />
       <Skeleton height={24} width="40%" />
       <Skeleton height={184} />
@@ -48,26 +47,20 @@ function PlayerDetails({ player, isOwn }: { player: PlayerProfile; isOwn: boolea
   const joinedMonth = formatDate(player.createdAt, 'monthYear');
   return (
     <>
-      <Row gap="md">
+      <Column align="center" gap="xs">
         <Avatar name={player.displayName} size={AVATAR_SIZE} />
-        <Column isFlexible>
-          <Text role="heading" variant="title">
-            {formatFullName(player)}
-          </Text>
-          <Text variant="detail" color="textMuted">
-            {joinDetails(t(`common.side.${player.side}`), t(`common.style.${player.style}`))}
-          </Text>
-        </Column>
-        {player.match && <ScoreRing score={player.match.score} />}
-      </Row>
+        <Text role="heading" variant="title" isCentered>
+          {formatFullName(player)}
+        </Text>
+        <Text variant="detail" color="textMuted" isCentered>
+          {joinDetails(t(`common.side.${player.side}`), t(`common.style.${player.style}`))}
+        </Text>
+      </Column>
       <Row align="stretch">
         <StatTile value={formatLevel(player.level)} label={t('partners.profile.level')} />
-        <StatTile value={String(player.gameCount)} label={t('partners.profile.gameCount')} />
+        <StatTile value={player.gameCount} label={t('partners.profile.gameCount')} />
         {!isOwn && (
-          <StatTile
-            value={String(player.sharedGameCount)}
-            label={t('partners.profile.sharedGameCount')}
-          />
+          <StatTile value={player.sharedGameCount} label={t('partners.profile.sharedGameCount')} />
         )}
       </Row>
       {player.match && <MatchBreakdown match={player.match} />}

@@ -6,8 +6,8 @@ export const games = {
   pay: 'Pay {{amount}}',
   viewBooking: 'View booking',
   yourShare: 'Your share',
-  joined: 'You’re in this game',
-  levelMismatch: 'This game is for levels {{range}}. Your level is {{level}}.',
+  joined: 'You’re playing',
+  levelMismatch: 'This game is for levels {{range}}.\nYour level is {{level}}.',
   seat: { open: 'Open', invited: 'Reserved' },
   seatsLeft_one: '1 seat left',
   seatsLeft_other: '{{count}} seats left',
@@ -33,6 +33,8 @@ export const games = {
     confirmedHint: 'The court is paid for, so this game is on.',
     pendingHint:
       'The game is on once the court is fully paid. If it isn’t by {{deadline}}, you get your money back.',
+    leaveHint:
+      'You can leave with a full refund until 24 hours before the start, or until 2 hours before if the game hasn’t been confirmed yet.',
     shareMessage: 'Padel at {{club}}, {{time}}, for levels {{range}}. Join on Reva: {{url}}',
   },
   errors: {},

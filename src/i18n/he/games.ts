@@ -10,7 +10,7 @@ export const games: Translation<typeof english> = {
   viewBooking: 'לפרטי ההזמנה',
   yourShare: 'החלק שלך',
   joined: 'יש לך מקום במשחק',
-  levelMismatch: 'המשחק מיועד לרמות {{range}}. הרמה שלך היא {{level}}.',
+  levelMismatch: 'המשחק מיועד לרמות {{range}}.\nהרמה שלך היא {{level}}.',
   seat: { open: 'פנוי', invited: 'שמור' },
   seatsLeft_one: 'מקום אחרון',
   seatsLeft_two: 'נותרו 2 מקומות',
@@ -36,6 +36,8 @@ export const games: Translation<typeof english> = {
     claimHint: 'המקום נשמר לך 10 דקות להשלמת התשלום.',
     confirmedHint: 'המגרש כבר שולם, כך שהמשחק מאושר.',
     pendingHint: 'המשחק יאושר כשהמגרש ישולם במלואו. אם זה לא יקרה עד {{deadline}}, הכסף יוחזר לך.',
+    leaveHint:
+      'אפשר לעזוב בהחזר מלא עד 24 שעות לפני ההתחלה, או עד שעתיים לפניה אם המשחק עוד לא אושר.',
     shareMessage: 'משחק פאדל: {{club}}, {{time}}, לרמות {{range}}. להצטרפות ברבע: {{url}}',
   },
   errors: {},
