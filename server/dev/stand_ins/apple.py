@@ -32,6 +32,7 @@ class AppleService:
     subjects_by_refresh_token: dict[str, str] = field(default_factory=dict)
     authorized_subjects: set[str] = field(default_factory=set)
     is_revocation_available: bool = True
+    is_client_key_revoked: bool = False
 
     def sign_identity_token(self, **claims: object) -> str:
         # Apple follows real time, whatever the dev clock shows.
@@ -130,7 +131,7 @@ async def get_key_set(apple: Apple) -> dict[str, object]:
 async def exchange_code(
     form: Annotated[TokenForm, Form()], apple: Apple, runtime: AppRuntime
 ) -> Response:
-    if not is_client_valid(form, runtime.settings):
+    if apple.is_client_key_revoked or not is_client_valid(form, runtime.settings):
         return JSONResponse({"error": "invalid_client"}, 400)
     if form.code not in apple.subjects_by_code:
         return JSONResponse({"error": "invalid_grant"}, 400)
@@ -145,7 +146,7 @@ async def revoke_token(
 ) -> Response:
     if not apple.is_revocation_available:
         return Response(status_code=503)
-    if not is_client_valid(form, runtime.settings):
+    if apple.is_client_key_revoked or not is_client_valid(form, runtime.settings):
         return JSONResponse({"error": "invalid_client"}, 400)
     if subject := apple.subjects_by_refresh_token.pop(form.token, None):
         apple.authorized_subjects.discard(subject)

@@ -3,12 +3,15 @@ from typing import Protocol
 
 import httpx
 import jwt
+import structlog
 from cachetools import TTLCache
 from pydantic import BaseModel, ValidationError
 
-from reva.core.errors import BadRequestError
+from reva.core.errors import BadRequestError, ServiceUnavailableError
 from reva.core.settings import Settings
 from reva.integrations.http import send_request
+
+logger = structlog.get_logger()
 
 APPLE_ISSUER = "https://appleid.apple.com"
 SERVICE_NAME = "Apple ID service"
@@ -61,9 +64,14 @@ class HttpAppleIdentityProvider:
             "/auth/token", grant_type="authorization_code", code=authorization_code
         )
         response = await send_request(self._client, request, SERVICE_NAME, [400])
-        if response.status_code == 400:
+        body = response.json()
+        if response.is_success:
+            return str(body["refresh_token"])
+        if body["error"] == "invalid_grant":
             raise InvalidAppleCredentialError
-        return str(response.json()["refresh_token"])
+        # Any other error, such as invalid_client, means that the APPLE_* settings are wrong.
+        logger.error("apple_client_refused", error=body["error"])
+        raise ServiceUnavailableError(f"The {SERVICE_NAME} refused this server's credentials")
 
     async def revoke_refresh_token(self, refresh_token: str) -> None:
         request = self._build_form_request(

@@ -1,4 +1,5 @@
 import asyncio
+import base64
 from datetime import UTC, datetime, timedelta
 
 import jwt
@@ -134,3 +135,17 @@ async def test_malformed_credential_is_refused(client, credential, field):
     response = await submit_credential(client, credential, **{field: "malformed"})
 
     assert read_error(response) == INVALID_CREDENTIAL
+
+
+async def test_token_with_deeply_nested_header_is_refused(client, credential):
+    token = f"{base64.urlsafe_b64encode(b'[' * 2700).decode()}.e30.e30"
+
+    response = await submit_credential(client, credential, identityToken=token)
+
+    assert read_error(response) == INVALID_CREDENTIAL
+
+
+async def test_revoked_client_key_is_reported_as_outage(client, credential, monkeypatch):
+    monkeypatch.setattr(get_apple_service(), "is_client_key_revoked", True)
+
+    assert read_error(await submit_credential(client, credential)) == (503, "service_unavailable")

@@ -47,7 +47,7 @@ export function DeletionItems({ items }: { items: DeletionItem[] }): ReactElemen
       {items.map((item) => (
         <Row key={item.id} accessible align="flex-start" gap="md" style={styles.item}>
           <DateTile date={item.start} />
-          <Column isFlexible>
+          <Column isFlexible gap="xs">
             <Text variant="label">
               {joinDetails(formatTime(item.start), getLocalized(item, 'title'))}
             </Text>

@@ -46,6 +46,7 @@ export function SettingsScreen(): ReactElement {
           value={getLanguage()}
           onChange={(language) => changeLanguage(services, language)}
         />
+        <SectionHeader title={t('settings.about')} />
         <ListCard>
           <ListRow
             icon="lock-closed-outline"

@@ -96,7 +96,7 @@ export const profile = {
   gameReminderTime: '{{duration}} before each game',
   gameRemindersOff: 'Off',
   paymentReminders: 'Payment reminders',
-  paymentRemindersHint: 'Before an unpaid share costs you the court',
+  paymentRemindersHint: 'Before your share is due',
   discard: {
     title: 'Discard changes?',
     message: 'What you changed here hasn’t been saved.',

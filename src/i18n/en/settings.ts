@@ -5,10 +5,11 @@ export const settings = {
   languageNames: { en: 'English', he: 'עברית' },
   notifications: 'Notifications',
   privacy: 'Privacy',
+  about: 'About Reva',
   savedCards: 'Saved cards',
   slotAlerts: 'Slot alerts',
   discoverable: 'Show me in Matches',
-  discoverableHint: 'Players looking for a partner can find you',
+  discoverableHint: 'New partners can find you',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'Your account and games stay as they are. This phone stops getting reminders.',
@@ -38,7 +39,7 @@ export const settings = {
     upcoming: 'Your upcoming games',
     noGames: 'There is nothing to cancel or refund.',
     actions: {
-      cancel_booking: 'You booked it, so it will be cancelled for everyone.',
+      cancel_booking: 'It will be cancelled for everyone.',
       leave_booking: 'You will leave, and your seat will open.',
       decline_invitation: 'Your invitation will be declined.',
       cancel_registration: 'Your registration will be cancelled.',
@@ -47,12 +48,12 @@ export const settings = {
     refunds: {
       you: {
         full: 'You get {{refund}} back.',
-        partial: 'The club’s policy refunds {{refund}} of your {{paid}}.',
+        partial: 'The club refunds {{refund}} of your {{paid}}.',
         none: 'Your {{paid}} is not refunded.',
       },
       others: {
-        full: 'The other players get {{refund}} back.',
-        partial: 'The other players get {{refund}} of their {{paid}} back.',
+        full: 'The others get {{refund}} back.',
+        partial: 'The others get back {{refund}} of {{paid}}.',
         none: 'The other players’ {{paid}} is not refunded.',
       },
     },

@@ -81,7 +81,7 @@ export const profile: Translation<typeof english> = {
   gameReminderTime: '{{duration}} לפני כל משחק',
   gameRemindersOff: 'כבויות',
   paymentReminders: 'תזכורות לתשלום',
-  paymentRemindersHint: 'לפני שהמגרש משתחרר בגלל חלק שלא שולם',
+  paymentRemindersHint: 'לפני המועד האחרון לתשלום',
   discard: {
     title: 'לוותר על השינויים?',
     message: 'מה ששינית כאן עוד לא נשמר.',

@@ -8,6 +8,7 @@ export const settings: Translation<typeof english> = {
   languageNames: { en: 'English', he: 'עברית' },
   notifications: 'התראות',
   privacy: 'פרטיות',
+  about: 'על רבע',
   savedCards: 'כרטיסים שמורים',
   slotAlerts: 'התראות על מגרש פנוי',
   discoverable: 'להופיע בחיפוש שותפים',
@@ -40,7 +41,7 @@ export const settings: Translation<typeof english> = {
     upcoming: 'המשחקים הקרובים שלך',
     noGames: 'אין מה לבטל או להחזיר.',
     actions: {
-      cancel_booking: 'ההזמנה שלך, ולכן המשחק יבוטל לכולם.',
+      cancel_booking: 'המשחק יבוטל לכולם.',
       leave_booking: 'המקום שלך במשחק יתפנה.',
       decline_invitation: 'ההזמנה שקיבלת תידחה.',
       cancel_registration: 'ההרשמה שלך תבוטל.',
@@ -49,7 +50,7 @@ export const settings: Translation<typeof english> = {
     refunds: {
       you: {
         full: 'יוחזרו לך {{refund}}.',
-        partial: 'לפי מדיניות המועדון יוחזרו לך {{refund}} מתוך {{paid}}.',
+        partial: 'המועדון יחזיר לך {{refund}} מתוך {{paid}}.',
         none: 'הסכום ששילמת, {{paid}}, לא יוחזר.',
       },
       others: {
