@@ -18,7 +18,7 @@ async function openWindow(browser: Browser, server: TestServer): Promise<Preview
 
 async function openGrid(preview: PreviewPage): Promise<void> {
   await preview.getText(/^Clubs$/).click();
-  await preview.getText(/^Yarkon Padel$/).click();
+  await preview.getControl(/Yarkon Padel.*Tel Aviv/).click();
   await preview.getControl('Wednesday, 13 January', 'radio').click();
   await expect(preview.getText(/^Live$/)).toBeVisible();
 }

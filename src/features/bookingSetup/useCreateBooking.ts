@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { getErrorCode, getErrorMessage, getInvalidFields, isRefusal } from '@/api/errors';
 import type { BookingRequest, Slot } from '@/api/generated';
-import { createBookingMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { createBookingMutation, listBookingsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { continueToPayment } from '@/features/bookings/routes';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { setBookingDraft } from '@/stores/bookingDraft';
@@ -39,10 +39,17 @@ function findInvalidInviteeIndex(error: unknown): number | undefined {
 
 export function useCreateBooking(): BookingSubmission {
   const userId = useUserId();
+  const queryClient = useQueryClient();
   const { getHeaders } = useIdempotencyKey();
   const { mutate, reset, error, variables, isIdle, isPending, isSuccess } = useMutation({
     ...createBookingMutation(),
     onSuccess: () => setBookingDraft(null),
+    onError(submitError) {
+      // If only the response was lost, Home must list the booking even without a retry.
+      if (!isRefusal(submitError)) {
+        void queryClient.invalidateQueries({ queryKey: listBookingsQueryKey() });
+      }
+    },
   });
 
   function submitBooking(body: BookingRequest, slot: Slot): void {

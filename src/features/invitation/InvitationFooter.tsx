@@ -53,10 +53,7 @@ function DeclineSheet({ token, onClose }: { token: string; onClose: () => void }
 function AnswerFooter({ invitation, token }: InvitationFooterProps): ReactElement {
   const userId = useUserId();
   const [isDeclining, setIsDeclining] = useState(false);
-  const { mutate, error, isPending } = useMutation({
-    ...acceptInvitationMutation(),
-    onSuccess: (booking) => continueToPayment(booking, userId),
-  });
+  const { mutate, error, isPending } = useMutation(acceptInvitationMutation());
   const share = invitation.booking.shares.find(({ id }) => id === invitation.shareId);
   // The booking's link reserves no seat, so there is none to give up.
   const isReserved = share?.seatState === 'invited';
@@ -71,7 +68,7 @@ function AnswerFooter({ invitation, token }: InvitationFooterProps): ReactElemen
         }
         requiresNetwork
         isLoading={isPending}
-        onPress={() => mutate({ path: { token } })}
+        onPress={() => mutate({ path: { token } }, { onSuccess: (booking) => continueToPayment(booking, userId) })}
       />
       <Button
         variant="plain"
