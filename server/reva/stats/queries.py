@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import desc, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings.queries import VIEWER_ID
@@ -52,17 +52,21 @@ SELECT_LEVEL_POINTS = (
     .correlate(TOTALS)
 )
 
-PARTNER_COUNTS = (
-    select(ResultPlayer.partner_id, func.count().label("game_count"))
+# Subqueries look up each partner by key. With a join, the planner may scan every user.
+IS_PARTNER = User.id == ResultPlayer.partner_id
+PARTNERS = (
+    select(
+        select(PLAYER_SUMMARY_JSON).where(IS_PARTNER).scalar_subquery().label("player"),
+        func.count().label("game_count"),
+        func.max(ResultPlayer.played_at).label("last_game_at"),
+    )
     .where(IS_COUNTED)
     .group_by(ResultPlayer.partner_id)
-    .subquery()
-)
-PARTNERS = (
-    select(PLAYER_SUMMARY_JSON.label("player"), User.display_name, PARTNER_COUNTS.c.game_count)
-    .join_from(PARTNER_COUNTS, User, User.id == PARTNER_COUNTS.c.partner_id)
-    .where(User.state == UserState.ACTIVE, ~build_block_condition(VIEWER_ID, User.id))
-    .order_by(PARTNER_COUNTS.c.game_count.desc(), User.display_name)
+    .having(
+        select(User.state).where(IS_PARTNER).scalar_subquery() == UserState.ACTIVE,
+        ~build_block_condition(VIEWER_ID, ResultPlayer.partner_id),
+    )
+    .order_by(desc("game_count"), desc("last_game_at"))
     .limit(FREQUENT_PARTNER_COUNT)
     .subquery()
 )
@@ -70,7 +74,7 @@ SELECT_PARTNERS = select(
     aggregate_json_array(
         build_json_object(player=PARTNERS.c.player, game_count=PARTNERS.c.game_count),
         PARTNERS.c.game_count.desc(),
-        PARTNERS.c.display_name,
+        PARTNERS.c.last_game_at.desc(),
     )
 )
 

@@ -57,6 +57,17 @@ async def test_invalid_text_is_refused(chat, text):
     assert read_error(await chat.request_message(chat.friend, text)) == (422, "invalid_fields")
 
 
+async def test_unpaired_surrogate_is_refused(chat):
+    response = await chat.friend.request(
+        "POST",
+        f"{chat.path}/messages",
+        {"Content-Type": "application/json"},
+        content=r'{"text": "\ud83c"}',
+    )
+
+    assert read_error(response) == (422, "invalid_fields")
+
+
 async def test_21st_message_in_one_minute_is_refused(chat):
     for _ in range(20):
         await chat.send_message(chat.friend)

@@ -36,6 +36,14 @@ async def test_result_awaits_review_by_opponents_only(game, result):
     assert result_ids == [[], [], [result["id"]], [result["id"]]]
 
 
+async def test_submission_is_published_on_booking_socket(game, open_socket):
+    socket = await open_socket(f"/live/bookings/{game.booking['id']}", game.players[2].token)
+
+    await submit_result(game)
+
+    assert (await socket.receive_event())["type"] == "booking.updated"
+
+
 async def test_invalid_set_is_reported_by_index(game):
     body = build_result_body(game, sets=[{"a": 6, "b": 4}, {"a": 7, "b": 3}])
 

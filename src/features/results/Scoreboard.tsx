@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { Column, Divider, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { Colors, Radius } from '@/constants/theme';
+import { Colors, Radius, Spacing } from '@/constants/theme';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 
@@ -62,9 +62,11 @@ function GamesCell({
     return (
       <View accessible aria-label={label} style={style}>
         {figure}
-        <Text variant="caption" color={validColor} allowFontScaling={false} style={styles.points}>
-          {points}
-        </Text>
+        {points !== null && (
+          <Text variant="caption" color={validColor} isCentered isCompact style={styles.points}>
+            {`(${points})`}
+          </Text>
+        )}
       </View>
     );
   }
@@ -156,5 +158,5 @@ const styles = StyleSheet.create({
   },
   ahead: { backgroundColor: Colors.tintStrong },
   invalid: { backgroundColor: Colors.errorFill },
-  points: { position: 'absolute', top: 1, end: 4 },
+  points: { marginTop: -Spacing.xs },
 });
