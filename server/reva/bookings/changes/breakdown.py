@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings import schemas as booking_schemas
 from reva.bookings.models import Booking, Share
-from reva.bookings.queries import IS_CURRENT_SEAT, SHARE_JSON
+from reva.bookings.queries import IS_CURRENT_SEAT, SHARE_JSON, build_viewer_parameters
 from reva.core.schemas import Schema
 from reva.core.settings import Settings
 from reva.core.sql_json import aggregate_json_array, build_json_object, format_json_instant
@@ -70,10 +70,6 @@ SELECT_SHARE_BREAKDOWNS = (
 async def read_breakdown(
     session: AsyncSession, settings: Settings, viewer_id: UUID, booking_id: UUID
 ) -> BookingBreakdown:
-    parameters = {
-        "booking_id": booking_id,
-        "viewer_id": viewer_id,
-        "invitation_url_prefix": f"{settings.public_url}/invite/",
-    }
+    parameters = {"booking_id": booking_id, **build_viewer_parameters(settings, viewer_id)}
     documents = await session.scalars(SELECT_SHARE_BREAKDOWNS, parameters)
     return BookingBreakdown(shares=[ShareBreakdown.model_validate(item) for item in documents])
