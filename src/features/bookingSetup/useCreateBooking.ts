@@ -3,7 +3,10 @@ import { router } from 'expo-router';
 
 import { getErrorCode, getErrorMessage, getInvalidFields, isRefusal } from '@/api/errors';
 import type { BookingRequest, Slot } from '@/api/generated';
-import { createBookingMutation, listBookingsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  createBookingMutation,
+  listBookingsQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen';
 import { continueToPayment } from '@/features/bookings/routes';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { setBookingDraft } from '@/stores/bookingDraft';

@@ -68,7 +68,12 @@ function AnswerFooter({ invitation, token }: InvitationFooterProps): ReactElemen
         }
         requiresNetwork
         isLoading={isPending}
-        onPress={() => mutate({ path: { token } }, { onSuccess: (booking) => continueToPayment(booking, userId) })}
+        onPress={() =>
+          mutate(
+            { path: { token } },
+            { onSuccess: (booking) => continueToPayment(booking, userId) },
+          )
+        }
       />
       <Button
         variant="plain"
