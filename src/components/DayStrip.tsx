@@ -26,14 +26,12 @@ export function DayStrip({ date, onChange }: DayStripProps): ReactElement {
   if (date && date > today && !days.includes(date)) days.push(date);
   const list = useRef<FlatList<string>>(null);
   const firstVisibleIndex = Math.max(days.indexOf(date ?? today) - LEADING_TILE_COUNT, 0);
-  const [initialIndex] = useState(firstVisibleIndex);
-  const scrolledIndex = useRef(initialIndex);
+  const [hasContentSize, setHasContentSize] = useState(false);
 
   useEffect(() => {
-    if (scrolledIndex.current === firstVisibleIndex) return;
-    scrolledIndex.current = firstVisibleIndex;
-    list.current?.scrollToIndex({ index: firstVisibleIndex });
-  }, [firstVisibleIndex]);
+    // A right-to-left list cannot compute an offset before it knows its content size.
+    if (hasContentSize) list.current?.scrollToIndex({ index: firstVisibleIndex });
+  }, [firstVisibleIndex, hasContentSize]);
 
   return (
     <FlatList
@@ -43,7 +41,7 @@ export function DayStrip({ date, onChange }: DayStripProps): ReactElement {
       data={days}
       keyExtractor={(day) => day}
       initialNumToRender={days.length}
-      initialScrollIndex={initialIndex}
+      onContentSizeChange={() => setHasContentSize(true)}
       getItemLayout={(_, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
       style={styles.list}
       contentContainerStyle={styles.content}

@@ -56,7 +56,7 @@ export const clubs: Translation<typeof english> = {
   noClubsMessage: 'מועדונים יופיעו כאן ברגע שיפרסמו את המגרשים שלהם.',
   noMatchTitle: 'לא נמצאו מועדונים',
   noMatchMessage: 'אפשר לנסות שם או עיר אחרים, או לנקות את הסינון.',
-  noTimesTitle: 'אין מגרשים פנויים בשעות האלה',
+  noTimesTitle: 'אין מגרש פנוי בשעות האלה',
   noTimesMessage: 'מגרשים מתפנים כל הזמן. נוכל לעדכן אותך ברגע שזה יקרה.',
   timePassedTitle: 'השעות האלה כבר עברו',
   timePassedMessage: 'אפשר לנסות שעה מאוחרת יותר או יום אחר.',

@@ -11,6 +11,7 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 /** Fills its parent. */
 export function PhotoPager({ urls }: { urls: string[] }): ReactElement {
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const [photoIndex, setPhotoIndex] = useState(0);
   const updatePhotoIndex = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
     setPhotoIndex((currentIndex) => viewableItems[0]?.index ?? currentIndex);
@@ -24,9 +25,11 @@ export function PhotoPager({ urls }: { urls: string[] }): ReactElement {
         bounces={false}
         showsHorizontalScrollIndicator={false}
         data={urls}
+        style={StyleSheet.absoluteFill}
+        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={updatePhotoIndex}
-        renderItem={({ item }) => <ClubPhoto url={item} style={{ width }} />}
+        renderItem={({ item }) => <ClubPhoto url={item} style={{ width, height }} />}
       />
       <View aria-hidden style={styles.counter}>
         <StatusPill tone="overlay" label={isolateLtr(`${photoIndex + 1} / ${urls.length}`)} />

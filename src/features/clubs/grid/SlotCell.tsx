@@ -76,13 +76,19 @@ export const SlotCell = memo(function SlotCell({
           {stateLabel}
         </Text>
         {!isDisabled && (
-          <Row gap="xs">
+          <Row style={styles.alertAction}>
             <Icon
               name={hasAlert ? 'notifications' : 'notifications-outline'}
               size={13}
               color="primaryDark"
             />
-            <Text variant="caption" weight="semibold" color="primaryDark" isCompact>
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="primaryDark"
+              isCompact
+              adjustsFontSizeToFit
+            >
               {alertLabel}
             </Text>
           </Row>
@@ -109,6 +115,7 @@ const styles = StyleSheet.create({
     borderColor: Colors.warningBorder,
     backgroundColor: Colors.warningFill,
   },
+  alertAction: { gap: 2 },
   booked: { backgroundColor: Colors.neutralFill },
   started: { backgroundColor: Colors.borderLight },
 });
