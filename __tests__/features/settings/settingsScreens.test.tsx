@@ -12,14 +12,14 @@ beforeEach(() => {
   server.setResponse('GET /me/deletion-quote', buildDeletionQuote());
 });
 
-test('restores a switch whose change could not be saved', async () => {
+test('restores a setting whose change could not be saved', async () => {
   server.setTimedOut('PATCH /me');
   await renderScreen(server, '/settings');
 
-  fireEvent(await screen.findByLabelText('Payment reminders'), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Game reminders'), 'valueChange', false);
   await findText('This is taking too long.');
 
-  expect(await findControl('Payment reminders', 'switch', { checked: true })).toBeOnTheScreen();
+  expect(await findText('2 h before each game')).toBeOnTheScreen();
 });
 
 test('links to the system settings when notifications are denied', async () => {
