@@ -11,6 +11,7 @@ import { RemindAction } from '@/features/notifications/RemindAction';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getLocalized, t } from '@/i18n';
 import type { CalendarEvent } from '@/services/interfaces';
+import { formatClubAddress } from '@/utils/address';
 import { getEndTime } from '@/utils/time';
 
 interface BookingActionsProps {
@@ -24,7 +25,7 @@ function buildCalendarEvent({ club, court, slot }: Booking): CalendarEvent {
       club: getLocalized(club, 'name'),
       court: getLocalized(court, 'name'),
     }),
-    location: `${getLocalized(club, 'address')}, ${getLocalized(club, 'city')}`,
+    location: formatClubAddress(club),
     start: new Date(slot.start),
     end: new Date(getEndTime(slot)),
   };

@@ -13,6 +13,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getLocalized, t } from '@/i18n';
 import { useUserId } from '@/stores/session';
+import { formatClubAddress } from '@/utils/address';
 import { formatLevelRange } from '@/utils/text';
 
 interface BookingMenuProps {
@@ -57,7 +58,7 @@ export function BookingMenu({ booking, onOpenStep }: BookingMenuProps): ReactEle
         <ListRow
           icon="location"
           title={getLocalized(club, 'name')}
-          subtitle={`${getLocalized(club, 'address')}, ${getLocalized(club, 'city')}`}
+          subtitle={formatClubAddress(club)}
           onPress={() => router.push(`/clubs/${club.id}`)}
         />
         {isChangeable && (

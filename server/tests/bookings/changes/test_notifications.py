@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from tests.support.changes import LEAVE, apply_change, build_addition, build_removal
 from tests.support.queries import list_notifications
 
@@ -64,3 +66,12 @@ async def test_game_that_becomes_private_publishes_game_update(factory, player, 
     await apply_change(game.organiser, game.booking, change)
 
     assert (await socket.receive_event())["type"] == "game.updated"
+
+
+async def test_player_is_told_when_their_claim_expires(factory, player, runtime, run_jobs):
+    game = await factory.create_game(player_count=1, paid_count=1, visibility="open")
+    await player.post(f"/games/{game.booking['id']}/join")
+
+    await run_jobs(at=runtime.get_time() + timedelta(minutes=10))
+
+    assert (await get_change_notification(runtime, player)).title == "Your seat was released"
