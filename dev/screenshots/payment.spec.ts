@@ -1,4 +1,6 @@
+import { joinGame } from '@/api/generated';
 import { t } from '@/i18n';
+import { HOUR_MS } from '@/utils/time';
 
 import { test } from '../playwright/fixtures';
 import { clickPay, openCardForm, submitCardForm } from '../playwright/payment';
@@ -55,4 +57,26 @@ test('payment with a saved card', async ({ preview, server }) => {
   await clickPay(preview);
   await preview.getText(t('payment.status.charging.title')).waitFor();
   await preview.captureScreen('payment-pending');
+});
+
+test('payment for a joined seat and a covered share', async ({ preview, server }) => {
+  const organiser = await server.createPlayer('Neta Bar');
+  const friend = await server.createPlayer('Gil Amir');
+  const stranger = await server.createPlayer('Tal Oren');
+  const slot = await organiser.findFreeSlot();
+  const { id, createdAt } = await organiser.createBooking(slot, [friend], { visibility: 'open' });
+  await organiser.payShare(id);
+
+  await joinGame({ client: stranger.client, path: { bookingId: id } });
+  await preview.openApp(`/bookings/${id}/pay`, stranger);
+  await preview.captureScreen('payment-claim');
+  const form = await openCardForm(preview);
+  await server.setTime(Date.parse(createdAt) + HOUR_MS);
+  await submitCardForm(form, 'approved');
+  await preview.getText(t('payment.returnedTitle')).waitFor();
+  await preview.captureScreen('payment-returned');
+
+  await organiser.payShare(id, { payRemainingBalance: true, expectedAmountAgorot: 18_750 });
+  await preview.openApp(`/bookings/${id}/pay`, friend);
+  await preview.captureScreen('payment-repayment');
 });

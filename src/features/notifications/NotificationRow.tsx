@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { CARD_PADDING, type ColorName, Colors, Radius, Spacing } from '@/constants/theme';
 import { t } from '@/i18n';
-import { joinDetails } from '@/utils/text';
+import { isolateName, joinDetails } from '@/utils/text';
 import { formatTime } from '@/utils/time';
 
 const WARNING = { color: 'warningText', fill: 'warningFillStrong' } as const;
@@ -44,7 +44,10 @@ interface NotificationRowProps {
 }
 
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
-  const { kind, title, body, isRead } = notification;
+  const { kind, isRead } = notification;
+  // A notification stays in the language that the user had when it was written.
+  const title = isolateName(notification.title);
+  const body = isolateName(notification.body);
   const time = formatTime(notification.createdAt);
   return (
     <Touchable
