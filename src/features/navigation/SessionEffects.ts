@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { usePushEvents, usePushRegistration } from '@/features/notifications/pushEffects';
 import { useResumePayment } from '@/features/payment/activePayment';
+import { useProfileSync } from '@/features/profile/useProfileSync';
 
 /** Screens stay mounted in tabs and under other screens, so a return to one does not refetch. */
 function useRefetchOnNavigation(): void {
@@ -17,6 +18,7 @@ function useRefetchOnNavigation(): void {
 /** Background work that lasts for as long as a user is signed in. */
 export function SessionEffects(): null {
   useRefetchOnNavigation();
+  useProfileSync();
   useResumePayment();
   usePushRegistration();
   usePushEvents();

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Colors, Radius, Spacing } from '@/constants/theme';
@@ -15,11 +15,18 @@ const TONES = {
 
 interface PaymentOutcomeProps {
   tone: keyof typeof TONES;
+  /** Replaces the tone's check mark or cross. */
+  icon?: IconName;
   title: string;
   message: string;
 }
 
-export function PaymentOutcome({ tone, title, message }: PaymentOutcomeProps): ReactElement {
+export function PaymentOutcome({
+  tone,
+  icon = tone === 'success' ? 'checkmark' : 'close',
+  title,
+  message,
+}: PaymentOutcomeProps): ReactElement {
   const { haptics } = useServices();
   useEffect(() => {
     if (tone !== 'pending') haptics.playFeedback(tone);
@@ -33,7 +40,7 @@ export function PaymentOutcome({ tone, title, message }: PaymentOutcomeProps): R
           {tone === 'pending' ? (
             <ActivityIndicator size="large" color={Colors.warningText} />
           ) : (
-            <Icon name={tone === 'success' ? 'checkmark' : 'close'} size={40} color="textInverse" />
+            <Icon name={icon} size={40} color="textInverse" />
           )}
         </View>
       </View>

@@ -29,6 +29,7 @@ export function PaymentSuccess({
       <ScrollContent>
         <PaymentOutcome
           tone="success"
+          icon={isReturnedInFull ? 'arrow-undo' : undefined}
           title={t(isReturnedInFull ? 'payment.returnedTitle' : 'payment.successTitle')}
           message={
             excess

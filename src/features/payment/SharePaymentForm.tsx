@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 
 import type { Booking, Share } from '@/api/generated';
 import { EmptyState } from '@/components/EmptyState';
+import { HoldNotice } from '@/components/HoldNotice';
 import { Notice } from '@/components/Notice';
 import { CancellationPolicy } from '@/features/bookings/CancellationPolicy';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { openTab } from '@/utils/navigation';
-import { formatDeadline, formatDuration } from '@/utils/time';
+import { formatDeadline } from '@/utils/time';
 
 import { PaymentForm } from './PaymentForm';
 import { ShareBreakdown } from './ShareBreakdown';
@@ -58,9 +59,9 @@ export function SharePaymentForm({
   const now = useServerTime(CLOCK_INTERVAL_MS);
   const purpose = getPurpose(share, isCover);
   const dueAgorot = isCover ? booking.remainingAgorot : share.dueAgorot;
-  const claimRemainingMs = share.claimExpiresAt ? Date.parse(share.claimExpiresAt) - now : Infinity;
+  const hasClaimExpired = share.claimExpiresAt !== null && Date.parse(share.claimExpiresAt) <= now;
   const reason =
-    hasLostSeat || claimRemainingMs <= 0 ? 'seatLost' : findUnavailableReason(booking, dueAgorot);
+    hasLostSeat || hasClaimExpired ? 'seatLost' : findUnavailableReason(booking, dueAgorot);
 
   const unavailableState = reason && (
     <EmptyState
@@ -84,13 +85,7 @@ export function SharePaymentForm({
       successMessage={getSuccessMessage(booking)}
       onPaid={onLeave}
     >
-      {share.claimExpiresAt && (
-        <Notice
-          icon="hourglass-outline"
-          title={t('payment.claim.title', { duration: formatDuration(claimRemainingMs) })}
-          message={t('payment.claim.message')}
-        />
-      )}
+      {share.claimExpiresAt && <HoldNotice holdUntil={share.claimExpiresAt} />}
       {purpose !== 'share' && (
         <Notice
           icon={purpose === 'topUp' ? 'people-outline' : 'shield-checkmark-outline'}
