@@ -1,12 +1,14 @@
 import secrets
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from reva.account.addresses import enforce_address_limit
 from reva.account.models import AppleAccount, AppleNonce
 from reva.account.schemas import AppleSignInRequest, SignInResult
-from reva.account.sign_in import enforce_address_limit, start_session
+from reva.account.sign_in import start_session
+from reva.core.locks import acquire_advisory_lock
 from reva.core.schemas import MAX_NAME_LENGTH, normalize_name
 from reva.integrations.apple import InvalidAppleCredentialError
 from reva.runtime import Runtime
@@ -39,8 +41,11 @@ def suggest_display_name(full_name: str | None) -> str:
 
 
 async def sign_in_with_apple(
-    session: AsyncSession, runtime: Runtime, request: AppleSignInRequest
+    session: AsyncSession, runtime: Runtime, request: AppleSignInRequest, client_address: str
 ) -> SignInResult:
+    await enforce_address_limit(session, runtime, client_address)
+    # A refused credential must count too, and the counter must not stay locked while Apple answers.
+    await session.commit()
     apple = runtime.services.apple
     identity = await apple.verify_identity_token(request.identity_token)
     refresh_token = await apple.exchange_authorization_code(request.authorization_code)
@@ -48,7 +53,7 @@ async def sign_in_with_apple(
     now = runtime.get_time()
     await consume_nonce(session, identity.nonce, now)
     # Concurrent first sign-ins of one subject have no row to lock yet.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(identity.sub))))
+    await acquire_advisory_lock(session, identity.sub)
     account = await session.get(AppleAccount, identity.sub)
     if account is None:
         display_name = suggest_display_name(request.full_name)

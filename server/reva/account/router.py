@@ -1,8 +1,9 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Request
+from fastapi import APIRouter, Query
 
 from reva.account import apple_sign_in, contact_details, schemas, sign_in
+from reva.account.addresses import ClientAddress
 from reva.account.deletion import service as deletion
 from reva.account.deletion.schemas import DeletionQuote
 from reva.runtime import AppRuntime, Now, Session
@@ -11,13 +12,6 @@ from reva.users.service import build_profile
 from reva.users.sessions import Caller, revoke_session
 
 router = APIRouter(tags=["account"])
-
-
-async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
-
-
-ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
 @router.post("/auth/sms/request", status_code=204)
@@ -43,9 +37,9 @@ async def create_apple_nonce(
 
 @router.post("/auth/apple")
 async def sign_in_with_apple(
-    body: schemas.AppleSignInRequest, session: Session, runtime: AppRuntime
+    body: schemas.AppleSignInRequest, address: ClientAddress, session: Session, runtime: AppRuntime
 ) -> schemas.SignInResult:
-    return await apple_sign_in.sign_in_with_apple(session, runtime, body)
+    return await apple_sign_in.sign_in_with_apple(session, runtime, body, address)
 
 
 @router.post("/auth/sign-out", status_code=204)

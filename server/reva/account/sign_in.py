@@ -4,11 +4,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from reva.account.addresses import enforce_address_limit
 from reva.account.codes import CODE_TEXT, consume_code, issue_code
 from reva.account.errors import AccountSuspendedError
 from reva.account.schemas import SignInResult, SmsCodeRequest, SmsVerification
 from reva.bookings.invitations import claim_phone_invitations
-from reva.core.rate_limits import RateLimit, enforce_rate_limit
+from reva.core.rate_limits import RateLimit, enforce_rate_limits
 from reva.runtime import Runtime
 from reva.users.models import User, UserState
 from reva.users.phones import normalize_phone
@@ -16,12 +17,7 @@ from reva.users.service import build_profile, lock_user
 from reva.users.sessions import create_session_token
 
 CODES_PER_PHONE = RateLimit("sms_codes_per_phone", 5, timedelta(hours=1))
-
-
-async def enforce_address_limit(session: AsyncSession, runtime: Runtime, address: str) -> None:
-    max_requests = runtime.settings.sign_in_requests_per_address_per_hour
-    limit = RateLimit("sign_in_requests_per_address", max_requests, timedelta(hours=1))
-    await enforce_rate_limit(session, limit, address, runtime.get_time())
+DAILY_CODES_PER_PHONE = RateLimit("daily_sms_codes_per_phone", 20, timedelta(days=1))
 
 
 async def send_sms_code(
@@ -29,7 +25,8 @@ async def send_sms_code(
 ) -> None:
     phone = normalize_phone(request.phone)
     await enforce_address_limit(session, runtime, client_address)
-    await enforce_rate_limit(session, CODES_PER_PHONE, phone, runtime.get_time())
+    limits = [(CODES_PER_PHONE, phone), (DAILY_CODES_PER_PHONE, phone)]
+    await enforce_rate_limits(session, limits, runtime.get_time())
     code = await issue_code(session, runtime, phone)
     await session.commit()
     text = CODE_TEXT.get_text(request.language).format(code=code)

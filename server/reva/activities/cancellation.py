@@ -12,13 +12,13 @@ from reva.activities.lifecycle import (
 from reva.activities.models import Activity, ActivityState, Registration, RegistrationState
 from reva.activities.notifications import (
     REGISTRATION_CANCELLED_BY_CLUB,
-    ActivityTemplate,
     notify_participants,
 )
 from reva.activities.rules import require_open_registration
 from reva.activities.schemas import RegistrationRefundQuote
 from reva.clubs.rules import compute_refund, get_refund_percent, parse_tiers
 from reva.core.errors import NotFoundError
+from reva.notifications.service import NotificationTemplate
 from reva.payments.errors import QuoteChangedError
 from reva.payments.ledger import load_ledger
 from reva.payments.models import RefundReason
@@ -109,7 +109,7 @@ async def revoke_registration(
     activity: Activity,
     registration: Registration,
     reason: RefundReason,
-    template: ActivityTemplate,
+    template: NotificationTemplate,
     now: datetime,
 ) -> None:
     """Cancel without the player's request: refund in full and notify. `activity` is locked."""
@@ -128,7 +128,7 @@ async def cancel_activity(
     session: AsyncSession,
     activity: Activity,
     reason: RefundReason,
-    template: ActivityTemplate,
+    template: NotificationTemplate,
     now: datetime,
 ) -> None:
     """Cancel a locked activity and revoke all of its registrations."""

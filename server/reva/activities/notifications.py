@@ -1,5 +1,4 @@
 from collections.abc import Collection
-from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -9,29 +8,19 @@ from reva.activities.models import Activity
 from reva.clubs.service import describe_club_time
 from reva.core.localization import LocalizedText, format_amount, isolate_name
 from reva.notifications.models import NotificationKind
-from reva.notifications.service import NotificationContent, notify_users
+from reva.notifications.service import NotificationTemplate, notify_users
 
-
-@dataclass(frozen=True)
-class ActivityTemplate:
-    """The texts can use {title}, {club_time}, {player} and {refund}."""
-
-    kind: NotificationKind
-    title: LocalizedText
-    body: LocalizedText
-
-
-REGISTERED = ActivityTemplate(
+REGISTERED = NotificationTemplate(
     NotificationKind.ACTIVITY_UPDATED,
     LocalizedText(en="You’re registered for {title}", he="נרשמת: {title}"),
     LocalizedText(en="{club_time}", he="{club_time}"),
 )
-REMINDER = ActivityTemplate(
+REMINDER = NotificationTemplate(
     NotificationKind.GAME_REMINDER,
     LocalizedText(en="{title} is coming up", he="בקרוב: {title}"),
     LocalizedText(en="{club_time}", he="{club_time}"),
 )
-RESCHEDULED = ActivityTemplate(
+RESCHEDULED = NotificationTemplate(
     NotificationKind.ACTIVITY_UPDATED,
     LocalizedText(en="{title} has moved", he="שינוי במועד או במקום: {title}"),
     LocalizedText(
@@ -39,17 +28,17 @@ RESCHEDULED = ActivityTemplate(
         he="{club_time}. אפשר לבטל ללא עלות עד סגירת ההרשמה.",
     ),
 )
-CANCELLED_BY_CLUB = ActivityTemplate(
+CANCELLED_BY_CLUB = NotificationTemplate(
     NotificationKind.ACTIVITY_CANCELLED,
     LocalizedText(en="The club cancelled {title}", he="המועדון ביטל את {title}"),
     LocalizedText(en="{club_time}.{refund}", he="{club_time}.{refund}"),
 )
-REGISTRATION_CANCELLED_BY_CLUB = ActivityTemplate(
+REGISTRATION_CANCELLED_BY_CLUB = NotificationTemplate(
     NotificationKind.ACTIVITY_CANCELLED,
     LocalizedText(en="The club cancelled your registration", he="המועדון ביטל את ההרשמה שלך"),
     LocalizedText(en="{title}, {club_time}.{refund}", he="{title}, {club_time}.{refund}"),
 )
-PARTNER_WITHDREW = ActivityTemplate(
+PARTNER_WITHDREW = NotificationTemplate(
     NotificationKind.TOURNAMENT_UPDATED,
     LocalizedText(en="Your partner is no longer available", he="הבחירה שלך לזוג כבר לא זמינה"),
     LocalizedText(en="{title}, {club_time}", he="{title}, {club_time}"),
@@ -68,13 +57,14 @@ async def notify_participants(
     session: AsyncSession,
     activity: Activity,
     user_ids: Collection[UUID],
-    template: ActivityTemplate,
+    template: NotificationTemplate,
     now: datetime,
     *,
     player_name: str = "",
     refund_agorot: int = 0,
     deduplication_key: str | None = None,
 ) -> None:
+    """`template` can use {title}, {club_time}, {player} and {refund}."""
     if not user_ids:
         return
     values: dict[str, LocalizedText | str] = {
@@ -83,11 +73,5 @@ async def notify_participants(
         "player": isolate_name(player_name),
         "refund": describe_refund(refund_agorot),
     }
-    content = NotificationContent(
-        kind=template.kind,
-        title=template.title.fill_placeholders(values),
-        body=template.body.fill_placeholders(values),
-        route=f"/activities/{activity.id}",
-        deduplication_key=deduplication_key,
-    )
+    content = template.build_content(values, f"/activities/{activity.id}", deduplication_key)
     await notify_users(session, user_ids, content, now)

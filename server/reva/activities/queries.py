@@ -5,7 +5,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, bindparam, case, exists, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -29,8 +29,7 @@ from reva.core.sql_json import aggregate_json_array, build_json_object, format_j
 from reva.payments.models import RefundReason
 from reva.users.levels import convert_to_tenths
 from reva.users.models import User
-
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+from reva.users.players import PLAYER_SUMMARY_FIELDS, VIEWER_ID
 
 IS_OF_ACTIVITY = Registration.activity_id == Activity.id
 IS_OF_VIEWER = Registration.user_id == VIEWER_ID
@@ -88,9 +87,7 @@ IS_PARTNER_MUTUAL = exists().where(
 )
 IS_PARTNER_DISCLOSED = IS_OF_VIEWER | (Registration.partner_id == VIEWER_ID) | IS_PARTNER_MUTUAL
 ROSTER_PLAYER_JSON = build_json_object(
-    id=User.id,
-    display_name=User.display_name,
-    level=User.level_tenths / 10.0,
+    **PLAYER_SUMMARY_FIELDS,
     partner_id=case((IS_PARTNER_DISCLOSED, Registration.partner_id)),
 )
 SELECT_VIEWER_TIERS = select(Registration.cancellation_tiers).where(

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -14,9 +14,13 @@ from reva.activities.rules import (
 from reva.availability.versions import increment_availability_version
 from reva.clubs.models import Club
 from reva.core.errors import NotFoundError
-from reva.users.errors import LevelOutOfRangeError
+from reva.core.rate_limits import RateLimit, enforce_rate_limits
 from reva.users.models import User
-from reva.users.service import lock_user, require_complete_profile
+from reva.users.service import lock_user, require_complete_profile, require_level_in_range
+
+# A hold costs nothing, so without a limit one account could keep a seat in every activity.
+REGISTRATIONS_PER_USER = RateLimit("registrations_per_user", 20, timedelta(hours=1))
+REGISTRATIONS_PER_ACTIVITY = RateLimit("registrations_per_activity", 5, timedelta(days=1))
 
 
 async def register_player(
@@ -32,6 +36,11 @@ async def register_player(
     if club is None:
         raise NotFoundError(f"The club of activity {activity_id} does not exist")
     require_available_seat(activity, user, now)
+    limits = [
+        (REGISTRATIONS_PER_USER, str(user_id)),
+        (REGISTRATIONS_PER_ACTIVITY, f"{user_id}:{activity_id}"),
+    ]
+    await enforce_rate_limits(session, limits, now)
     registration = Registration(
         user_id=user_id,
         created_at=now,
@@ -53,8 +62,7 @@ async def register_player(
 
 def require_available_seat(activity: Activity, user: User, now: datetime) -> None:
     require_open_registration(activity, now)
-    if not activity.level_min_tenths <= user.level_tenths <= activity.level_max_tenths:
-        raise LevelOutOfRangeError
+    require_level_in_range(user, activity.level_min_tenths, activity.level_max_tenths)
     registered_count = len(activity.active_registrations) + activity.external_registration_count
     if registered_count >= activity.capacity:
         raise ActivityFullError

@@ -61,7 +61,7 @@ class SlotSearch(Schema):
 
     @field_validator("to_min")
     @classmethod
-    def check_window_order(cls, to_min: int, info: ValidationInfo) -> int:
+    def validate_window_order(cls, to_min: int, info: ValidationInfo) -> int:
         if to_min <= info.data.get("from_min", 0):
             raise ValueError("must be greater than fromMin")
         return to_min

@@ -13,6 +13,7 @@ from reva.bookings.errors import PriceChangedError, TooManyUnpaidHoldsError
 from reva.bookings.events import publish_game_update
 from reva.bookings.models import Booking, BookingState, Share, Visibility
 from reva.bookings.notifications import notify_invitees
+from reva.bookings.rate_limits import BOOKINGS_PER_ORGANISER, list_invitation_limits
 from reva.bookings.rules import (
     MAX_UNPAID_HOLDS,
     compute_hold_deadline,
@@ -24,14 +25,15 @@ from reva.bookings.seats import (
     add_open_seat,
     generate_invitation_token,
     occupy_seat,
-    reserve_seat,
-    resolve_invitees,
+    require_distinct_accounts,
+    reserve_invited_seats,
 )
 from reva.bookings.settlement import assign_share_amounts, confirm_booking
 from reva.clubs.models import Club, Court, Slot
 from reva.clubs.rules import FREE_CANCELLATION_NOTICE, TIERS_ADAPTER
 from reva.clubs.service import CLUB_SUMMARY_JSON, COURT_JSON
 from reva.core.errors import NotFoundError
+from reva.core.rate_limits import enforce_rate_limits
 from reva.users.levels import convert_to_tenths
 from reva.users.service import lock_user, require_complete_profile
 
@@ -101,10 +103,12 @@ async def create_booking(
         raise TooManyUnpaidHoldsError
 
     booking = build_booking(organiser_id, request, quote, idempotency_key, now)
-    invitees = await resolve_invitees(session, booking, request.invitees)
-    invited_shares = booking.seats[1 : 1 + len(invitees)]
-    for share, invitee in zip(invited_shares, invitees, strict=True):
-        reserve_seat(share, invitee)
+    invited_shares = await reserve_invited_seats(session, booking, request.invitees)
+    invitation_limits = list_invitation_limits(organiser_id, invited_shares)
+    await enforce_rate_limits(
+        session, [(BOOKINGS_PER_ORGANISER, str(organiser_id)), *invitation_limits], now
+    )
+    require_distinct_accounts(booking.seats)
     settlement = compute_settlement(
         booking.price_agorot, [0] * request.player_count, is_guaranteed=False
     )

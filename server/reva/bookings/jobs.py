@@ -20,10 +20,10 @@ async def apply_booking_deadlines(runtime: Runtime) -> None:
         select(Share.booking_id).where(Share.claim_expires_at <= now)
     )
     has_ended = (Booking.state == BookingState.CONFIRMED) & (Booking.end <= now)
-    has_lapsed_debt = Booking.id.in_(select(Share.booking_id).where(Share.due_agorot > 0)) & (
+    has_expired_debt = Booking.id.in_(select(Share.booking_id).where(Share.due_agorot > 0)) & (
         Booking.end <= now - COVER_REPAYMENT_PERIOD
     )
-    for is_due in (has_expired_hold, has_expired_claim, has_ended, has_lapsed_debt):
+    for is_due in (has_expired_hold, has_expired_claim, has_ended, has_expired_debt):
         await runtime.database.process_due_rows(Booking, is_due, apply_deadlines)
 
 

@@ -1,5 +1,4 @@
 from collections.abc import Collection
-from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -9,40 +8,30 @@ from reva.bookings.models import Booking, Share
 from reva.clubs.service import describe_club_time
 from reva.core.localization import LocalizedText, format_amount, format_date_time, isolate_name
 from reva.notifications.models import NotificationKind
-from reva.notifications.service import NotificationContent, notify_users
+from reva.notifications.service import NotificationTemplate, notify_users
 from reva.users.models import User
 
-
-@dataclass(frozen=True)
-class BookingTemplate:
-    """The texts can use {game}, {deadline}, {actor} and {amount}."""
-
-    kind: NotificationKind
-    title: LocalizedText
-    body: LocalizedText
-
-
-INVITED = BookingTemplate(
+INVITED = NotificationTemplate(
     NotificationKind.INVITATION,
     LocalizedText(en="{actor} invited you to play", he="קיבלת הזמנה למשחק מאת {actor}"),
     LocalizedText(en="{game}. Your share is {amount}.", he="{game}. החלק שלך: {amount}."),
 )
-DECLINED = BookingTemplate(
+DECLINED = NotificationTemplate(
     NotificationKind.INVITATION_DECLINED,
     LocalizedText(en="{actor} can’t make it", he="ההזמנה ששלחת אל {actor} נדחתה"),
     LocalizedText(en="{game}. The seat is open again.", he="{game}. המקום שוב פנוי."),
 )
-SHARE_PAID = BookingTemplate(
+SHARE_PAID = NotificationTemplate(
     NotificationKind.SHARE_PAID,
     LocalizedText(en="{actor} paid {amount}", he="התקבלו {amount} מאת {actor}"),
     LocalizedText(en="{game}", he="{game}"),
 )
-CONFIRMED = BookingTemplate(
+CONFIRMED = NotificationTemplate(
     NotificationKind.BOOKING_CONFIRMED,
     LocalizedText(en="Your game is confirmed", he="המשחק שלך אושר"),
     LocalizedText(en="{game}. The court is fully paid.", he="{game}. המגרש שולם במלואו."),
 )
-EXPIRED = BookingTemplate(
+EXPIRED = NotificationTemplate(
     NotificationKind.BOOKING_EXPIRED,
     LocalizedText(en="The court was released", he="המגרש שוחרר"),
     LocalizedText(
@@ -50,7 +39,7 @@ EXPIRED = BookingTemplate(
         he="{game}. לא כל החלקים שולמו בזמן. כל סכום ששילמת יוחזר.",
     ),
 )
-CLAIM_EXPIRED = BookingTemplate(
+CLAIM_EXPIRED = NotificationTemplate(
     NotificationKind.BOOKING_CHANGED,
     LocalizedText(en="Your seat was released", he="המקום שלך שוחרר"),
     LocalizedText(
@@ -64,7 +53,7 @@ async def notify_players(
     session: AsyncSession,
     booking: Booking,
     user_ids: Collection[UUID],
-    template: BookingTemplate,
+    template: NotificationTemplate,
     now: datetime,
     *,
     actor_name: str = "",
@@ -72,6 +61,7 @@ async def notify_players(
     route: str | None = None,
     deduplication_key: str | None = None,
 ) -> None:
+    """`template` can use {game}, {deadline}, {actor} and {amount}."""
     if not user_ids:
         return
     values: dict[str, LocalizedText | str] = {
@@ -80,13 +70,7 @@ async def notify_players(
         "actor": isolate_name(actor_name),
         "amount": format_amount(amount_agorot),
     }
-    content = NotificationContent(
-        kind=template.kind,
-        title=template.title.fill_placeholders(values),
-        body=template.body.fill_placeholders(values),
-        route=route or f"/bookings/{booking.id}",
-        deduplication_key=deduplication_key,
-    )
+    content = template.build_content(values, route or f"/bookings/{booking.id}", deduplication_key)
     await notify_users(session, user_ids, content, now)
 
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Text, Uuid, bindparam, case, func, select, true
+from sqlalchemy import Select, Text, bindparam, case, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.availability.schemas import SlotState
@@ -17,9 +17,8 @@ from reva.core.errors import NotFoundError
 from reva.core.settings import Settings
 from reva.core.sql_json import aggregate_json_array, build_json_object, format_json_instant
 from reva.users.models import User
-from reva.users.players import PLAYER_SUMMARY_JSON
+from reva.users.players import PLAYER_SUMMARY_JSON, VIEWER_ID
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 INVITATION_URL_PREFIX = bindparam("invitation_url_prefix", type_=Text())
 
 IS_CURRENT_SEAT = Share.seat_index.is_not(None)

@@ -77,19 +77,20 @@ def occupy_seat(share: Share, user_id: UUID) -> None:
     share.label = None
 
 
-async def resolve_invitees(
+async def reserve_invited_seats(
     session: AsyncSession, booking: Booking, invitees: Sequence[Invitee]
-) -> list[ResolvedInvitee]:
-    """Find each invitee's account, and refuse anyone who would then hold two seats."""
-    resolved_invitees = [
-        await resolve_invitee(session, booking, invitee, f"invitees.{index}.phone")
-        for index, invitee in enumerate(invitees)
-    ]
-    require_distinct_occupants(
-        [share.user_id or share.invited_phone for share in booking.seats]
-        + [invitee.user_id or invitee.phone for invitee in resolved_invitees]
-    )
-    return resolved_invitees
+) -> list[Share]:
+    """Reserve the seats that follow the organiser's in a new booking, and return them."""
+    shares = booking.seats[1 : 1 + len(invitees)]
+    for index, invitee in enumerate(invitees):
+        field_name = f"invitees.{index}.phone"
+        reserve_seat(shares[index], await resolve_invitee(session, booking, invitee, field_name))
+    return shares
+
+
+def require_distinct_accounts(seats: Sequence[Share]) -> None:
+    """Call this after the rate limits: its refusal confirms a guess of a player's phone number."""
+    require_distinct_occupants([share.user_id or share.invited_phone for share in seats])
 
 
 def require_distinct_occupants(identifiers: Sequence[UUID | str | None]) -> None:

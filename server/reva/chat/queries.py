@@ -6,7 +6,7 @@ from sqlalchemy import Uuid, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings.models import Share
-from reva.bookings.queries import IS_CURRENT_SEAT, IS_VIEWER_SEAT, VIEWER_ID
+from reva.bookings.queries import IS_CURRENT_SEAT, IS_VIEWER_SEAT
 from reva.chat import schemas
 from reva.chat.errors import ChatRequiresAcceptanceError
 from reva.chat.models import Message, ReadMarker
@@ -14,7 +14,7 @@ from reva.core.errors import NotFoundError
 from reva.core.pagination import Page
 from reva.core.sql_json import build_json_object, format_json_instant
 from reva.users.models import User
-from reva.users.players import PLAYER_SUMMARY_JSON, build_block_condition
+from reva.users.players import PLAYER_SUMMARY_JSON, VIEWER_ID, build_block_condition
 
 BOOKING_ID = bindparam("booking_id", type_=Uuid())
 IS_VIEWER_AUTHOR = Message.author_id == VIEWER_ID

@@ -15,7 +15,7 @@ from reva.core.errors import NotFoundError
 from reva.core.rate_limits import RateLimit, enforce_rate_limit
 from reva.live.events import publish_event
 
-MESSAGE_RATE_LIMIT = RateLimit("chat_message", max_requests=20, window=timedelta(minutes=1))
+MESSAGES_PER_USER = RateLimit("messages_per_user", 20, timedelta(minutes=1))
 
 SELECT_REPEATED_MESSAGE_ID = select(Message.id).where(
     Message.author_id == bindparam("author_id"),
@@ -40,7 +40,7 @@ async def send_message(
         {"author_id": author_id, "booking_id": booking_id, "key": idempotency_key},
     ):
         return repeated_id
-    await enforce_rate_limit(session, MESSAGE_RATE_LIMIT, str(author_id), now)
+    await enforce_rate_limit(session, MESSAGES_PER_USER, str(author_id), now)
     message = Message(
         booking_id=booking_id,
         author_id=author_id,

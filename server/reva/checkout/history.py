@@ -12,11 +12,11 @@ from reva.bookings.models import Booking, Share
 from reva.checkout.schemas import PaymentFilter, PaymentRecord, PaymentSubjectType
 from reva.clubs.models import Club
 from reva.core.pagination import Page, SortKey, build_page, paginate_statement
-from reva.core.sql_json import aggregate_json_array, build_json_object, format_json_instant
+from reva.core.sql_json import build_json_object, format_json_instant
 from reva.payments.models import Payment, Refund
+from reva.payments.queries import IS_REFUND_OF_PAYMENT, PAYMENT_REFUNDS_JSON
 
 IS_OWN_PAYMENT = Payment.user_id == bindparam("user_id")
-IS_REFUND_OF_PAYMENT = Refund.payment_id == Payment.id
 
 BOOKING_SUBJECT = (
     select(
@@ -47,14 +47,6 @@ ACTIVITY_SUBJECT = (
     .where(Registration.id == Payment.registration_id)
     .scalar_subquery()
 )
-REFUND_JSON = build_json_object(
-    id=Refund.id,
-    amount_agorot=Refund.amount_agorot,
-    state=Refund.state,
-    reason=Refund.reason,
-    created_at=Refund.created_at,
-)
-REFUNDS = select(aggregate_json_array(REFUND_JSON, Refund.created_at)).where(IS_REFUND_OF_PAYMENT)
 LAST_REFUND_AT = select(func.max(Refund.created_at)).where(IS_REFUND_OF_PAYMENT).scalar_subquery()
 PAYMENT_JSON = build_json_object(
     id=Payment.id,
@@ -71,7 +63,7 @@ PAYMENT_JSON = build_json_object(
     card_brand=Payment.card_brand,
     card_last_digits=Payment.card_last_digits,
     created_at=Payment.created_at,
-    refunds=REFUNDS.scalar_subquery(),
+    refunds=PAYMENT_REFUNDS_JSON,
     subject=case((Payment.share_id.is_(None), ACTIVITY_SUBJECT), else_=BOOKING_SUBJECT),
 )
 SORT_TIMES: dict[PaymentFilter, SQLColumnExpression[datetime]] = {

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.checkout.payables import lock_payable
 from reva.core.database import claim_next_due_row
-from reva.core.rate_limits import RateLimit, enforce_rate_limit
+from reva.core.rate_limits import RateLimit, enforce_rate_limits
 from reva.integrations.payment_processor import Charge, ChargeStatus
 from reva.payments.cards import save_card
 from reva.payments.models import (
@@ -33,6 +33,7 @@ PENDING_TIMEOUTS = {
 }
 # Anyone who knows a payment's id can send its callback, and each one calls the processor.
 CALLBACKS_PER_PAYMENT = RateLimit("callbacks_per_payment", 20, timedelta(minutes=1))
+CALLBACKS_PER_PAYER = RateLimit("callbacks_per_payer", 120, timedelta(minutes=1))
 
 
 def mark_failed(payment: Payment, reason: PaymentFailureReason) -> None:
@@ -105,7 +106,11 @@ async def handle_callback(runtime: Runtime, payment_id: UUID) -> None:
         payment = await session.get(Payment, payment_id)
         if payment is None or payment.state in CHARGED_STATES:
             return
-        await enforce_rate_limit(session, CALLBACKS_PER_PAYMENT, str(payment_id), now)
+        limits = [
+            (CALLBACKS_PER_PAYMENT, str(payment_id)),
+            (CALLBACKS_PER_PAYER, str(payment.user_id)),
+        ]
+        await enforce_rate_limits(session, limits, now)
     await reconcile_payment(runtime, payment)
 
 

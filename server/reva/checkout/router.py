@@ -8,7 +8,7 @@ from reva.checkout.charging import start_payment
 from reva.checkout.reconciliation import handle_callback
 from reva.checkout.schemas import PaymentFilter, PaymentRecord, PaymentRequest
 from reva.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
-from reva.core.rate_limits import RateLimit, enforce_rate_limit
+from reva.core.rate_limits import RateLimit, enforce_rate_limits
 from reva.payments import service
 from reva.payments.schemas import Payment
 from reva.runtime import AppRuntime, IdempotencyKey, Session
@@ -18,6 +18,8 @@ router = APIRouter(tags=["payments"])
 
 # Limits the use of one account for testing stolen cards.
 PAYMENTS_PER_USER = RateLimit("payments_per_user", 60, timedelta(minutes=10))
+# The processor is asked about each abandoned card form for 30 days.
+DAILY_PAYMENTS_PER_USER = RateLimit("daily_payments_per_user", 200, timedelta(days=1))
 
 
 @router.post("/payments", status_code=201)
@@ -28,7 +30,9 @@ async def create_payment(
     runtime: AppRuntime,
     idempotency_key: IdempotencyKey = None,
 ) -> Payment:
-    await enforce_rate_limit(session, PAYMENTS_PER_USER, str(caller.user_id), runtime.get_time())
+    subject = str(caller.user_id)
+    limits = [(PAYMENTS_PER_USER, subject), (DAILY_PAYMENTS_PER_USER, subject)]
+    await enforce_rate_limits(session, limits, runtime.get_time())
     payment_id = await start_payment(session, runtime, caller.user_id, body, idempotency_key)
     return await service.get_payment(session, caller.user_id, payment_id)
 

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.availability.reservations import MAX_SLOT_DURATION
 from reva.bookings.models import Booking, BookingState, Share
-from reva.bookings.notifications import BookingTemplate, notify_players
+from reva.bookings.notifications import notify_players
 from reva.clips.errors import ReplayDisabledError, UnsupportedFileTypeError
 from reva.clips.files import get_thumbnail_key, get_video_key
 from reva.clips.models import Clip
@@ -19,12 +19,13 @@ from reva.clubs.models import Club, Court
 from reva.core.errors import NotFoundError
 from reva.core.localization import LocalizedText
 from reva.notifications.models import NotificationKind
+from reva.notifications.service import NotificationTemplate
 from reva.runtime import Runtime
 
 VIDEO_TYPES = ("video/mp4",)
 THUMBNAIL_TYPES = ("image/jpeg", "image/png", "image/webp")
 
-CLIPS_READY = BookingTemplate(
+CLIPS_READY = NotificationTemplate(
     NotificationKind.CLIPS_READY,
     LocalizedText(en="Your moves are ready to watch", he="המהלכים שלך מוכנים לצפייה"),
     LocalizedText(en="{game}", he="{game}"),

@@ -1,6 +1,6 @@
 import base64
 from collections.abc import Callable, Sequence
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Annotated, Generic, NamedTuple, TypeVar, TypeVarTuple
 from uuid import UUID
 
@@ -24,6 +24,11 @@ class Page(Schema, Generic[ItemT]):
     next_cursor: str | None = None
 
 
+class InvalidCursorError(InvalidFieldsError):
+    def __init__(self) -> None:
+        super().__init__({"cursor": "must be the nextCursor of a page"})
+
+
 class SortKey(NamedTuple):
     """The position of an item in a list that is ordered by a time, then by id."""
 
@@ -38,9 +43,9 @@ def encode_cursor(key: SortKey) -> str:
 def decode_cursor(cursor: str) -> SortKey:
     try:
         time_text, id_text = base64.urlsafe_b64decode(cursor).decode().split()
-        return SortKey(datetime.fromisoformat(time_text), UUID(id_text))
-    except ValueError:
-        raise InvalidFieldsError({"cursor": "must be the nextCursor of a page"}) from None
+        return SortKey(datetime.fromisoformat(time_text).astimezone(UTC), UUID(id_text))
+    except (ValueError, OverflowError):
+        raise InvalidCursorError from None
 
 
 def paginate_statement(

@@ -5,11 +5,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.activities.listings import Listing, PublishedColumns, apply_listings
 from reva.activities.models import ActivityType, ClassSeries, ClassSession
+from reva.core.locks import acquire_advisory_lock
 from reva.feed.activity_schemas import (
     EventData,
     Occurrence,
@@ -49,7 +50,7 @@ async def store_activity_items(
     deleted_ids = list_deleted_ids(event_items)
     if series_items or session_items:
         # A series and its session can arrive in two feeds at once, and neither may miss the other.
-        await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(source_name))))
+        await acquire_advisory_lock(session, source_name)
         await upsert_class_items(session, source_name, series_items, session_items)
         deleted_ids += await delete_class_items(session, series_items, session_items)
         listings_by_id |= await build_class_listings(

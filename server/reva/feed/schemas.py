@@ -126,7 +126,7 @@ class SlotData(ItemData):
 
     @field_validator("duration")
     @classmethod
-    def check_duration(cls, duration: timedelta) -> timedelta:
+    def validate_duration(cls, duration: timedelta) -> timedelta:
         if duration not in SLOT_DURATIONS:
             raise ValueError("must be 60, 90 or 120 minutes")
         return duration

@@ -13,7 +13,6 @@ from reva.bookings.queries import (
     IS_PENDING,
     IS_VIEWER_SEAT,
     SELECT_BOOKINGS,
-    VIEWER_ID,
     read_bookings,
 )
 from reva.core.clock import get_day_bounds
@@ -24,7 +23,7 @@ from reva.games.models import IS_OPEN_GAME
 from reva.games.schemas import GameQuery
 from reva.users.levels import convert_to_tenths
 from reva.users.models import User, UserState
-from reva.users.players import select_blocked_ids
+from reva.users.players import VIEWER_ID, select_blocked_ids
 
 NOW = bindparam("now", type_=Booking.start.type)
 SEAT_EXISTS = exists().where(Share.booking_id == Booking.id, IS_CURRENT_SEAT)

@@ -1,17 +1,20 @@
 import asyncio
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
+from uuid import UUID
 
 import asyncpg
 import structlog
 
 from reva.core.database import CONNECT_TIMEOUT_SECONDS, SERVER_SETTINGS
+from reva.core.errors import RateLimitedError
 from reva.live.events import CHANNEL
 
 logger = structlog.get_logger()
 
 MAX_QUEUED_MESSAGES = 100
+MAX_SUBSCRIPTIONS_PER_USER = 50
 HEALTH_CHECK_INTERVAL_SECONDS = 2
 RECONNECT_DELAY_SECONDS = 1
 
@@ -36,10 +39,17 @@ class LiveHub:
     def __init__(self, database_url: str) -> None:
         self._dsn = database_url.replace("+asyncpg", "", 1)
         self._subscriptions_by_topic: defaultdict[str, set[Subscription]] = defaultdict(set)
+        self._subscription_counts: Counter[UUID] = Counter()
         self.listening = asyncio.Event()
 
     @contextmanager
-    def open_subscription(self, topic: str) -> Iterator[Subscription]:
+    def open_subscription(self, topic: str, user_id: UUID) -> Iterator[Subscription]:
+        if self._subscription_counts[user_id] >= MAX_SUBSCRIPTIONS_PER_USER:
+            raise RateLimitedError(
+                f"A user may have {MAX_SUBSCRIPTIONS_PER_USER} open sockets",
+                retry_after_seconds=RECONNECT_DELAY_SECONDS,
+            )
+        self._subscription_counts[user_id] += 1
         subscription = Subscription()
         subscriptions = self._subscriptions_by_topic[topic]
         subscriptions.add(subscription)
@@ -49,6 +59,9 @@ class LiveHub:
             subscriptions.remove(subscription)
             if not subscriptions:
                 del self._subscriptions_by_topic[topic]
+            self._subscription_counts[user_id] -= 1
+            if not self._subscription_counts[user_id]:
+                del self._subscription_counts[user_id]
 
     @asynccontextmanager
     async def run_listener(self) -> AsyncIterator[None]:

@@ -49,11 +49,12 @@ async def serve_topic(
     runtime = await get_runtime(websocket)
     hub: LiveHub = websocket.app.state.live_hub
 
-    async def check_access() -> None:
+    async def authorize_token() -> UUID:
         try:
             async with runtime.database.open_read_session() as session:
                 identity = await authenticate_token(session, runtime, token)
                 await authorize_user(session, identity.user_id)
+                return identity.user_id
         except (OSError, SQLAlchemyError) as error:
             raise ServiceUnavailableError("The database is unavailable") from error
 
@@ -62,17 +63,17 @@ async def serve_topic(
         while True:
             message = await subscription.messages.get()
             if is_private:
-                await check_access()
+                await authorize_token()
             await websocket.send_text(message)
 
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         try:
             token = await receive_token(websocket)
-            await check_access()
+            user_id = await authorize_token()
             if not hub.listening.is_set():
                 raise ServiceUnavailableError("The event listener is disconnected")
-            with hub.open_subscription(topic) as subscription:
+            with hub.open_subscription(topic, user_id) as subscription:
                 await run_until_first_error(
                     forward_messages(subscription),
                     reject_further_messages(websocket),

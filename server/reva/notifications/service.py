@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -20,6 +20,22 @@ class NotificationContent:
     route: str
     # A user receives at most one notification with a given key.
     deduplication_key: str | None = None
+
+
+@dataclass(frozen=True)
+class NotificationTemplate:
+    kind: NotificationKind
+    title: LocalizedText
+    body: LocalizedText
+
+    def build_content(
+        self,
+        values: Mapping[str, LocalizedText | str],
+        route: str,
+        deduplication_key: str | None = None,
+    ) -> NotificationContent:
+        title, body = self.title.fill_placeholders(values), self.body.fill_placeholders(values)
+        return NotificationContent(self.kind, title, body, route, deduplication_key)
 
 
 async def notify_users(

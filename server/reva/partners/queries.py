@@ -2,13 +2,13 @@ from typing import Any
 
 from sqlalchemy import Row, exists
 
-from reva.bookings.queries import VIEWER_ID
 from reva.partners import scoring
 from reva.partners.models import SavedPartner
 from reva.partners.schemas import MatchFactors, Partner
 from reva.users.availability import convert_to_blocks
 from reva.users.levels import convert_to_level
 from reva.users.models import User
+from reva.users.players import VIEWER_ID
 
 IS_SAVED_BY_VIEWER = (SavedPartner.user_id == VIEWER_ID) & (SavedPartner.partner_id == User.id)
 SELECT_PARTNERS = scoring.SELECT_SCORES.add_columns(

@@ -19,12 +19,11 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import INT4MULTIRANGE
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from reva.bookings.queries import VIEWER_ID
 from reva.users.availability import MINUTES_PER_MASK_BIT, convert_to_blocks, convert_to_mask
 from reva.users.cities import CITIES_BY_ID
 from reva.users.errors import ProfileIncompleteError
 from reva.users.models import Style, User, UserState
-from reva.users.players import select_blocked_ids
+from reva.users.players import VIEWER_ID, select_blocked_ids
 
 LEVEL_WEIGHT = 0.4
 AVAILABILITY_WEIGHT = 0.3

@@ -4,9 +4,9 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings.models import Booking, SeatState, Share
-from reva.bookings.queries import IS_CURRENT_SEAT, IS_PLAYER_DISCLOSED, IS_VIEWER_SEAT, VIEWER_ID
+from reva.bookings.queries import IS_CURRENT_SEAT, IS_PLAYER_DISCLOSED, IS_VIEWER_SEAT
 from reva.users.models import User, UserState
-from reva.users.players import PLAYER_SUMMARY_JSON, build_block_condition
+from reva.users.players import PLAYER_SUMMARY_JSON, VIEWER_ID, build_block_condition
 from reva.users.schemas import PlayerSummary
 
 MAX_PAST_PARTNERS = 30

@@ -10,13 +10,12 @@ from reva.clubs.service import describe_club_time
 from reva.core.localization import LocalizedText, isolate_ltr, isolate_name
 from reva.live.events import publish_event
 from reva.notifications.models import NotificationKind
-from reva.notifications.service import NotificationContent, notify_users
+from reva.notifications.service import NotificationTemplate, notify_users
 from reva.results.models import Result, ResultState
 from reva.users.models import User
 
-# The kind, the title and the body.
 TEMPLATES_BY_STATE = {
-    ResultState.SUBMITTED: (
+    ResultState.SUBMITTED: NotificationTemplate(
         NotificationKind.RESULT_SUBMITTED,
         LocalizedText(en="Confirm the score from {actor}", he="תוצאה מאת {actor} מחכה לאישורך"),
         LocalizedText(
@@ -24,12 +23,12 @@ TEMPLATES_BY_STATE = {
             he="{score} · {game}. יש לך 72 שעות לאשר או לערער.",
         ),
     ),
-    ResultState.CONFIRMED: (
+    ResultState.CONFIRMED: NotificationTemplate(
         NotificationKind.RESULT_CONFIRMED,
         LocalizedText(en="The score is confirmed", he="התוצאה אושרה"),
         LocalizedText(en="{score} at {game}.", he="{score} · {game}."),
     ),
-    ResultState.DISPUTED: (
+    ResultState.DISPUTED: NotificationTemplate(
         NotificationKind.RESULT_DISPUTED,
         LocalizedText(en="{actor} disputed the score", he="התקבל ערעור על התוצאה מאת {actor}"),
         LocalizedText(
@@ -43,19 +42,13 @@ TEMPLATES_BY_STATE = {
 async def notify_result_state(
     session: AsyncSession, result: Result, user_ids: Collection[UUID], now: datetime
 ) -> None:
-    kind, title, body = TEMPLATES_BY_STATE[result.state]
     actor = await session.get_one(User, result.resolved_by or result.submitted_by)
     values: dict[str, LocalizedText | str] = {
         "actor": isolate_name(actor.display_name),
         "score": isolate_ltr(", ".join(f"{item['a']}–{item['b']}" for item in result.sets)),
         "game": await describe_club_time(session, result.club_id, result.played_at),
     }
-    content = NotificationContent(
-        kind,
-        title.fill_placeholders(values),
-        body.fill_placeholders(values),
-        f"/results/{result.id}",
-    )
+    content = TEMPLATES_BY_STATE[result.state].build_content(values, f"/results/{result.id}")
     await notify_users(session, user_ids, content, now)
     if result.booking_id:
         event = BookingUpdatedEvent(booking_id=result.booking_id)

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings.models import Share
-from reva.bookings.queries import IS_CURRENT_SEAT, IS_VIEWER_SEAT, VIEWER_ID, require_booking_access
+from reva.bookings.queries import IS_CURRENT_SEAT, IS_VIEWER_SEAT, require_booking_access
 from reva.clubs.models import Club
 from reva.core.errors import NotFoundError
 from reva.core.pagination import Page, SortKey, build_page, paginate_statement
@@ -18,6 +18,7 @@ from reva.results.models import Result, ResultPlayer, ResultState, Team
 from reva.results.schemas import ResultScope
 from reva.tournaments.models import TournamentMatch
 from reva.users.models import User
+from reva.users.players import PLAYER_SUMMARY_FIELDS, VIEWER_ID
 
 
 def aggregate_team_ids(team: Team) -> ColumnElement[Any]:
@@ -29,9 +30,7 @@ IS_VIEWER_PLAYER = ResultPlayer.user_id == VIEWER_ID
 IS_CURRENT_RESULT = Result.replacement_id.is_(None)
 
 PLAYER_JSON = build_json_object(
-    id=User.id,
-    display_name=User.display_name,
-    level=User.level_tenths / 10.0,
+    **PLAYER_SUMMARY_FIELDS,
     level_before=ResultPlayer.level_before_tenths / 10.0,
     level_after=ResultPlayer.level_after_tenths / 10.0,
 )

@@ -74,9 +74,12 @@ async def check_slot_alerts(runtime: Runtime) -> None:
             return
 
 
-async def delete_lapsed_alerts(runtime: Runtime) -> None:
+async def delete_expired_alerts(runtime: Runtime) -> None:
     async with runtime.database.begin_transaction() as session:
         await session.execute(delete(SlotAlert).where(SlotAlert.window_end <= runtime.get_time()))
 
 
-JOBS = [Job(check_slot_alerts, timedelta(seconds=3)), Job(delete_lapsed_alerts, timedelta(hours=1))]
+JOBS = [
+    Job(check_slot_alerts, timedelta(seconds=3)),
+    Job(delete_expired_alerts, timedelta(hours=1)),
+]

@@ -17,7 +17,7 @@ from reva.slot_alerts.errors import (
 )
 from reva.slot_alerts.matching import IS_ACTIVE_ALERT, MATCHING_SLOT_ID
 from reva.slot_alerts.models import SlotAlert
-from reva.users.service import lock_user
+from reva.users.sessions import lock_active_user
 
 MAX_DAYS_AHEAD = 60
 
@@ -77,7 +77,7 @@ async def create_alert(
 ) -> schemas.SlotAlert:
     """Return the new alert, or the user's existing one with the same criteria."""
     await validate_request(session, request, now)
-    await lock_user(session, user_id)
+    await lock_active_user(session, user_id)
     window_start, window_end = request.get_window()
     columns = {
         "user_id": user_id,

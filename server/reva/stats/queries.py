@@ -6,13 +6,12 @@ from uuid import UUID
 from sqlalchemy import desc, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from reva.bookings.queries import VIEWER_ID
 from reva.core.sql_json import aggregate_json_array, build_json_object, format_json_instant
 from reva.results.models import Result, ResultPlayer
 from reva.results.queries import IS_VIEWER_PLAYER, SELECT_PLAYED_RESULTS
 from reva.stats.schemas import LevelPoint, Stats
 from reva.users.models import User, UserState
-from reva.users.players import PLAYER_SUMMARY_JSON, build_block_condition
+from reva.users.players import PLAYER_SUMMARY_JSON, VIEWER_ID, build_block_condition
 
 MAX_SAMPLED_RESULTS = 40
 FREQUENT_PARTNER_COUNT = 4

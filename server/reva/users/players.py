@@ -1,18 +1,32 @@
 """Queries about other players."""
 
 from collections.abc import Iterable
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, exists, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    SQLColumnExpression,
+    Uuid,
+    bindparam,
+    exists,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.core.sql_json import build_json_object
 from reva.users.models import Block, User
 from reva.users.schemas import PlayerSummary
 
-PLAYER_SUMMARY_JSON = build_json_object(
-    id=User.id, display_name=User.display_name, level=User.level_tenths / 10.0
-)
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+PLAYER_SUMMARY_FIELDS: dict[str, SQLColumnExpression[Any]] = {
+    "id": User.id,
+    "display_name": User.display_name,
+    "level": User.level_tenths / 10.0,
+}
+PLAYER_SUMMARY_JSON = build_json_object(**PLAYER_SUMMARY_FIELDS)
 
 
 async def get_player_summaries(

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from reva.core.errors import InvalidFieldsError
 from reva.users import schemas
 from reva.users.availability import convert_to_mask, convert_to_week_ranges
-from reva.users.errors import ProfileIncompleteError
+from reva.users.errors import LevelOutOfRangeError, ProfileIncompleteError
 from reva.users.levels import convert_to_level, convert_to_tenths
 from reva.users.models import User
 
@@ -23,6 +23,11 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
 def require_complete_profile(user: User) -> None:
     if not user.is_profile_complete:
         raise ProfileIncompleteError
+
+
+def require_level_in_range(user: User, min_tenths: int, max_tenths: int) -> None:
+    if not min_tenths <= user.level_tenths <= max_tenths:
+        raise LevelOutOfRangeError
 
 
 def apply_profile_update(user: User, update: schemas.ProfileUpdate) -> None:

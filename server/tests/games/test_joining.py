@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from reva.games.joining import CLAIM_RATE_LIMIT
+from reva.games.joining import CLAIMS_PER_USER
 from tests.support.factory import START_TIME
 from tests.support.games import create_open_game, insert_block, request_join, update_user_columns
 from tests.support.player import read_error, read_json
@@ -188,7 +188,7 @@ async def test_incomplete_profile_is_refused(factory, game, player):
 
 
 async def test_claims_are_rate_limited(factory, game, player):
-    for _ in range(CLAIM_RATE_LIMIT.max_requests):
+    for _ in range(CLAIMS_PER_USER.max_requests):
         read_json(await request_join(player, await create_open_game(factory, paid_count=0)))
 
     assert read_error(await request_join(player, game)) == (429, "rate_limited")

@@ -1,55 +1,23 @@
 """Every charge and refund of a booking, as its players see them: without card details."""
 
-from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from reva.bookings import schemas as booking_schemas
+from reva.bookings.changes.schemas import BookingBreakdown, ShareBreakdown
 from reva.bookings.models import Booking, Share
 from reva.bookings.queries import IS_CURRENT_SEAT, SHARE_JSON, build_viewer_parameters
-from reva.core.schemas import Schema
 from reva.core.settings import Settings
 from reva.core.sql_json import aggregate_json_array, build_json_object, format_json_instant
-from reva.payments import schemas as payment_schemas
-from reva.payments.models import CHARGED_STATES, Payment, Refund
+from reva.payments.models import CHARGED_STATES, Payment
+from reva.payments.queries import PAYMENT_REFUNDS_JSON
 
-
-class ShareCharge(Schema):
-    amount_agorot: int
-    is_cover: bool
-    charged_at: datetime
-    refunds: list[payment_schemas.Refund]
-
-
-class ShareBreakdown(Schema):
-    share: booking_schemas.Share
-    has_departed: bool
-    charges: list[ShareCharge]
-
-
-class BookingBreakdown(Schema):
-    shares: list[ShareBreakdown] = Field(
-        description="The current seats in order, then the departed players who were charged."
-    )
-
-
-REFUND_JSON = build_json_object(
-    id=Refund.id,
-    amount_agorot=Refund.amount_agorot,
-    state=Refund.state,
-    reason=Refund.reason,
-    created_at=format_json_instant(Refund.created_at),
-)
 CHARGE_JSON = build_json_object(
     amount_agorot=Payment.amount_agorot,
     is_cover=Payment.is_cover,
     charged_at=format_json_instant(Payment.succeeded_at),
-    refunds=select(aggregate_json_array(REFUND_JSON, Refund.created_at))
-    .where(Refund.payment_id == Payment.id)
-    .scalar_subquery(),
+    refunds=PAYMENT_REFUNDS_JSON,
 )
 IS_SHARE_CHARGE = (Payment.share_id == Share.id) & Payment.state.in_(CHARGED_STATES)
 SHARE_BREAKDOWN_JSON = build_json_object(

@@ -6,9 +6,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings.changes.schemas import Change, SetVisibilityChange
 from reva.bookings.models import Booking, BookingState, Share, ShareState, Visibility
-from reva.bookings.notifications import BookingTemplate, notify_players
+from reva.bookings.notifications import notify_players
 from reva.core.localization import LocalizedText
 from reva.notifications.models import NotificationKind
+from reva.notifications.service import NotificationTemplate
 from reva.users.models import User
 
 TITLES_BY_CHANGE_TYPE = {
@@ -85,7 +86,7 @@ async def notify_affected_players(
             session,
             booking,
             [share.user_id],
-            BookingTemplate(kind, REMOVED_TITLE if is_removed else title, body),
+            NotificationTemplate(kind, REMOVED_TITLE if is_removed else title, body),
             now,
             actor_name=actor_name,
             amount_agorot=refund_agorot or share.due_agorot,

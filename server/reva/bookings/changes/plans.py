@@ -51,6 +51,9 @@ class ChangePlan:
     def is_cancellation(self) -> bool:
         return not self.seats
 
+    def list_new_shares(self, booking: Booking) -> list[Share]:
+        return [share for share in self.seats if share not in booking.shares]
+
 
 async def plan_change(
     session: AsyncSession, booking: Booking, actor_id: UUID, change: Change, now: datetime

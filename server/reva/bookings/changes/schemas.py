@@ -6,8 +6,9 @@ from pydantic import Field
 
 from reva.bookings.models import BookingState, SeatState
 from reva.bookings.rules import MAX_SEATS
-from reva.bookings.schemas import Invitee, VisibilitySettings
+from reva.bookings.schemas import Invitee, Share, VisibilitySettings
 from reva.core.schemas import RequestSchema, Schema
+from reva.payments.schemas import Refund
 from reva.users.schemas import PlayerSummary
 
 
@@ -86,3 +87,22 @@ class ChangeFigures(Schema):
 
 class ChangeQuote(ChangeFigures):
     quote_id: str
+
+
+class ShareCharge(Schema):
+    amount_agorot: int
+    is_cover: bool
+    charged_at: datetime
+    refunds: list[Refund]
+
+
+class ShareBreakdown(Schema):
+    share: Share
+    has_departed: bool
+    charges: list[ShareCharge]
+
+
+class BookingBreakdown(Schema):
+    shares: list[ShareBreakdown] = Field(
+        description="The current seats in order, then the departed players who were charged."
+    )

@@ -15,9 +15,11 @@ from reva.bookings.events import publish_game_update
 from reva.bookings.lifecycle import require_changeable
 from reva.bookings.models import Booking, Visibility
 from reva.bookings.notifications import notify_invitees
-from reva.bookings.seats import assign_seats, require_distinct_occupants
+from reva.bookings.rate_limits import list_invitation_limits
+from reva.bookings.seats import assign_seats, require_distinct_accounts
 from reva.bookings.settlement import close_booking, settle_booking
 from reva.core.localization import LocalizedText
+from reva.core.rate_limits import enforce_rate_limits
 from reva.payments.errors import QuoteChangedError
 from reva.payments.models import RefundReason
 from reva.users.levels import convert_to_tenths
@@ -45,7 +47,9 @@ async def apply_change(
     figures = await compute_figures(session, booking, actor_id, plan, now)
     if compute_quote_id(change, figures) != quote_id:
         raise QuoteChangedError
-    require_distinct_occupants([share.user_id for share in plan.seats])
+    if invitation_limits := list_invitation_limits(actor_id, plan.list_new_shares(booking)):
+        await enforce_rate_limits(session, invitation_limits, now)
+    require_distinct_accounts(plan.seats)
     if isinstance(change, SetVisibilityChange):
         await set_visibility(session, booking, change)
     [actor_share] = (share for share in booking.seats if share.user_id == actor_id)
@@ -79,7 +83,7 @@ async def execute_plan(
     now: datetime,
 ) -> None:
     previous_payments = {share: share.paid_agorot for share in booking.seats}
-    new_shares = [share for share in plan.seats if share not in booking.shares]
+    new_shares = plan.list_new_shares(booking)
     if plan.is_cancellation:
         await close_booking(session, booking, plan.refund_reason, now, plan.refund_percent)
     else:

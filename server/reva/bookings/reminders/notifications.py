@@ -3,16 +3,17 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings.models import Booking, SeatState, Share
-from reva.bookings.notifications import BookingTemplate, notify_players
+from reva.bookings.notifications import notify_players
 from reva.core.localization import LocalizedText
 from reva.notifications.models import NotificationKind
+from reva.notifications.service import NotificationTemplate
 
-GAME_STARTING = BookingTemplate(
+GAME_STARTING = NotificationTemplate(
     NotificationKind.GAME_REMINDER,
     LocalizedText(en="Your game is coming up", he="המשחק שלך מתקרב"),
     LocalizedText(en="{game}. See you on court!", he="{game}. נתראה במגרש!"),
 )
-UNCONFIRMED_GAME_STARTING = BookingTemplate(
+UNCONFIRMED_GAME_STARTING = NotificationTemplate(
     NotificationKind.GAME_REMINDER,
     GAME_STARTING.title,
     LocalizedText(
@@ -20,7 +21,7 @@ UNCONFIRMED_GAME_STARTING = BookingTemplate(
         he="{game}. המשחק יתקיים אם כל החלקים ישולמו עד {deadline}.",
     ),
 )
-PAYMENT_DUE = BookingTemplate(
+PAYMENT_DUE = NotificationTemplate(
     NotificationKind.PAYMENT_REMINDER,
     LocalizedText(en="Payment of {amount} pending", he="נשאר לך לשלם {amount}"),
     LocalizedText(
@@ -28,14 +29,14 @@ PAYMENT_DUE = BookingTemplate(
         he="{game}. כדי לשמור על המגרש יש לשלם עד {deadline}.",
     ),
 )
-PAYMENT_REQUESTED = BookingTemplate(
+PAYMENT_REQUESTED = NotificationTemplate(
     NotificationKind.PAYMENT_REMINDER,
     LocalizedText(
         en="{actor} reminds you to pay {amount}", he="תזכורת מאת {actor}: נשאר לשלם {amount}"
     ),
     PAYMENT_DUE.body,
 )
-REPAYMENT_REQUESTED = BookingTemplate(
+REPAYMENT_REQUESTED = NotificationTemplate(
     NotificationKind.PAYMENT_REMINDER,
     PAYMENT_REQUESTED.title,
     LocalizedText(
@@ -49,7 +50,7 @@ async def notify_debtor(
     session: AsyncSession,
     booking: Booking,
     share: Share,
-    template: BookingTemplate,
+    template: NotificationTemplate,
     now: datetime,
     *,
     actor_name: str = "",
