@@ -4,11 +4,9 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Double,
     Integer,
-    Text,
     bindparam,
     case,
     cast,
@@ -16,7 +14,7 @@ from sqlalchemy import (
     literal,
     select,
 )
-from sqlalchemy.dialects.postgresql import INT4MULTIRANGE
+from sqlalchemy.dialects.postgresql import INT4MULTIRANGE, JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.users.availability import MINUTES_PER_MASK_BIT, convert_to_blocks, convert_to_mask
@@ -44,17 +42,11 @@ VIEWER_MINUTES = bindparam("viewer_minutes", type_=Double[float]())
 VIEWER_LAT = bindparam("viewer_lat", type_=Double[float]())
 VIEWER_LNG = bindparam("viewer_lng", type_=Double[float]())
 
-CITIES = (
-    func.unnest(
-        literal(list(CITIES_BY_ID), ARRAY(Text)),
-        literal([city.lat for city in CITIES_BY_ID.values()], ARRAY(Double)),
-        literal([city.lng for city in CITIES_BY_ID.values()], ARRAY(Double)),
-    )
-    .table_valued("id", "lat", "lng")
-    .render_derived("cities")
-)
-LAT = func.coalesce(User.lat, CITIES.c.lat)
-LNG = func.coalesce(User.lng, CITIES.c.lng)
+# A lookup, because a join to the cities can get a plan that is several times slower.
+LATS_BY_CITY = literal({city.id: str(city.lat) for city in CITIES_BY_ID.values()}, JSONB)
+LNGS_BY_CITY = literal({city.id: str(city.lng) for city in CITIES_BY_ID.values()}, JSONB)
+LAT = func.coalesce(User.lat, cast(LATS_BY_CITY.op("->>")(User.home_city), Double))
+LNG = func.coalesce(User.lng, cast(LNGS_BY_CITY.op("->>")(User.home_city), Double))
 
 IS_VISIBLE_PLAYER = (
     (User.state == UserState.ACTIVE)
@@ -91,12 +83,15 @@ DISTANCE_FIT = build_closeness(DISTANCE_KM, MAX_DISTANCE_KM)
 
 SHARED_RANGES = User.availability_ranges.intersection(VIEWER_RANGES)
 SHARED_RANGE = func.unnest(SHARED_RANGES).column_valued("shared_range")
+SHARED_RANGE_MINUTES = (
+    select(func.sum(func.upper(SHARED_RANGE) - func.lower(SHARED_RANGE)))
+    .correlate(User)
+    .scalar_subquery()
+)
 # Counting bits is several times faster than summing ranges, but either mask can be NULL.
 SHARED_MINUTES = func.coalesce(
     func.bit_count(User.availability_mask.bitwise_and(VIEWER_MASK)) * MINUTES_PER_MASK_BIT,
-    select(func.sum(func.upper(SHARED_RANGE) - func.lower(SHARED_RANGE)))
-    .correlate(User)
-    .scalar_subquery(),
+    case((User.availability_ranges.overlaps(VIEWER_RANGES), SHARED_RANGE_MINUTES)),
     0,
 )
 AVAILABILITY_FIT = cast(SHARED_MINUTES, Double) / func.greatest(VIEWER_MINUTES, 1.0, type_=Double)
@@ -109,23 +104,15 @@ WEIGHTED_SUM = (
 )
 SCORE = func.round(WEIGHTED_SUM * SCORE_SCALE, type_=Double) / SCORE_SCALE
 
-SELECT_SCORES = (
-    select(User.id, SCORE.label("score"))
-    .join(CITIES, CITIES.c.id == User.home_city)
-    .where(IS_CANDIDATE)
-)
-SELECT_VIEWER_PARAMETERS = (
-    select(
-        User.id.label(VIEWER_ID.key),
-        User.level_tenths.label(VIEWER_LEVEL.key),
-        User.style.label(VIEWER_STYLE.key),
-        User.availability_ranges.label(VIEWER_RANGES.key),
-        LAT.label(VIEWER_LAT.key),
-        LNG.label(VIEWER_LNG.key),
-    )
-    .join(CITIES, CITIES.c.id == User.home_city)
-    .where(User.id == VIEWER_ID)
-)
+SELECT_SCORES = select(User.id, SCORE.label("score")).where(IS_CANDIDATE)
+SELECT_VIEWER_PARAMETERS = select(
+    User.id.label(VIEWER_ID.key),
+    User.level_tenths.label(VIEWER_LEVEL.key),
+    User.style.label(VIEWER_STYLE.key),
+    User.availability_ranges.label(VIEWER_RANGES.key),
+    LAT.label(VIEWER_LAT.key),
+    LNG.label(VIEWER_LNG.key),
+).where(User.id == VIEWER_ID, User.home_city.is_not(None))
 
 
 async def load_viewer_parameters(session: AsyncSession, viewer_id: UUID) -> dict[str, object]:

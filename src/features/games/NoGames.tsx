@@ -34,7 +34,7 @@ export function NoGames({ onCreate, onClearFilters }: NoGamesProps): ReactElemen
       message={t('games.noResultsMessage')}
       action={{ label: t('games.filters.clear'), onPress: onClearFilters }}
     >
-      <Button variant="secondary" {...createAction} />
+      <Button variant="plain" {...createAction} />
     </EmptyState>
   );
 }

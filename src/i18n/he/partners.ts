@@ -6,7 +6,7 @@ export const partners: Translation<typeof english> = {
   invite: 'הזמנה למשחק',
   saved: 'נשמר',
   score: '{{percent}}% התאמה',
-  distance: 'במרחק {{distance}} ק״מ',
+  distance: 'במרחק {{distance}}\u00a0ק״מ',
   nearby: 'בסביבה שלך',
   noSharedTimes: 'אין שעות משותפות',
   sharedTimes: {
