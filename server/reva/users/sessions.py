@@ -37,14 +37,18 @@ def load_signing_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
+def sign_session_token(settings: Settings, session_id: UUID) -> str:
+    claims = {"sid": str(session_id)}
+    return jwt.encode(claims, load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
+
+
 async def create_session_token(
     session: AsyncSession, settings: Settings, user_id: UUID, now: datetime
 ) -> str:
     user_session = UserSession(user_id=user_id, expires_at=now + SESSION_LIFETIME)
     session.add(user_session)
     await session.flush()
-    claims = {"sid": str(user_session.id)}
-    return jwt.encode(claims, load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
+    return sign_session_token(settings, user_session.id)
 
 
 async def authenticate_token(session: AsyncSession, runtime: Runtime, token: str) -> Identity:
