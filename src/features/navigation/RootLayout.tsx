@@ -6,6 +6,7 @@ import { ToastHost } from '@/components/ToastHost';
 import { Colors } from '@/constants/theme';
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useLanguage } from '@/i18n/language';
+import { useTabTracking } from '@/utils/navigation';
 
 import { getPathStage, useAccessStage } from './accessStages';
 import { SessionEffects } from './SessionEffects';
@@ -15,6 +16,7 @@ export function RootLayout(): ReactElement {
   const stage = useAccessStage();
   const language = useLanguage();
   const animation = useIsMotionReduced() ? 'none' : 'default';
+  useTabTracking();
   useStageRedirect(stage);
   return (
     <>

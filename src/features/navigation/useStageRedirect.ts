@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useSessionStore } from '@/stores/session';
+import { dismissStack } from '@/utils/navigation';
 
 import { type AccessStage, ENTRY_PATHS, getPathStage } from './accessStages';
 
@@ -25,7 +26,7 @@ export function useStageRedirect(stage: AccessStage): void {
     if (pathStage === 'signedIn' && path !== '/' && path !== lastAllowedPath.current) {
       useSessionStore.setState({ pendingPath: path });
     }
-    if (router.canDismiss()) router.dismissAll();
+    dismissStack();
     router.replace(ENTRY_PATHS[stage]);
   }, [path, stage]);
 }

@@ -1,22 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useSegments } from 'expo-router';
+import { router } from 'expo-router';
 
 import { markNotificationReadMutation } from '@/api/generated/@tanstack/react-query.gen';
 import type { OpenedPush } from '@/services/push';
+import { openTab } from '@/utils/navigation';
 
 const TAB_ROUTE = /^\/(clubs|play|matches|me)?(\?|$)/;
 
 /** Returns a function that marks a notification read and opens its screen. */
 export function useOpenNotification(): (notification: OpenedPush) => void {
-  const isTabShown = useSegments()[0] === '(tabs)';
   const { mutate } = useMutation({
     ...markNotificationReadMutation(),
     meta: { invalidatedTags: ['notifications'] },
   });
   return ({ notificationId, route }) => {
     mutate({ path: { id: notificationId } });
-    // Navigating to a tab from a screen above the tabs would stack a second tab bar.
-    if (TAB_ROUTE.test(route) && !isTabShown) router.dismissTo(route);
+    if (TAB_ROUTE.test(route)) openTab(route);
     else router.navigate(route);
   };
 }
