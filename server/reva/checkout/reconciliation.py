@@ -31,6 +31,8 @@ PENDING_TIMEOUTS = {
     PaymentMethod.CARD_FORM: timedelta(minutes=30),
     PaymentMethod.SAVED_CARD: timedelta(minutes=2),
 }
+# A process that dies while it requests a card form leaves a payment that nobody can complete.
+CARD_FORM_CREATION_TIMEOUT = timedelta(seconds=15)
 # Anyone who knows a payment's id can send its callback, and each one calls the processor.
 CALLBACKS_PER_PAYMENT = RateLimit("callbacks_per_payment", 20, timedelta(minutes=1))
 CALLBACKS_PER_PAYER = RateLimit("callbacks_per_payer", 120, timedelta(minutes=1))
@@ -42,8 +44,9 @@ def mark_failed(payment: Payment, reason: PaymentFailureReason) -> None:
 
 
 def has_timed_out(payment: Payment, now: datetime) -> bool:
-    age = now - payment.created_at
-    return payment.state == PaymentState.PENDING and age >= PENDING_TIMEOUTS[payment.method]
+    lacks_card_form = payment.method == PaymentMethod.CARD_FORM and payment.card_form_url is None
+    timeout = CARD_FORM_CREATION_TIMEOUT if lacks_card_form else PENDING_TIMEOUTS[payment.method]
+    return payment.state == PaymentState.PENDING and now - payment.created_at >= timeout
 
 
 async def record_charge(

@@ -95,6 +95,18 @@ async def test_abandoned_card_form_fails_after_30_minutes(player, booking, run_j
     assert (await player.get_payment(payment))["failureReason"] == "not_completed"
 
 
+async def test_payment_left_without_card_form_by_crash_fails_within_seconds(
+    player, booking, runtime, run_jobs
+):
+    payment = await player.open_card_form(booking)
+    async with runtime.database.begin_transaction() as session:
+        (await session.get(Payment, UUID(payment["id"]))).card_form_url = None
+
+    await run_jobs(START_TIME + timedelta(seconds=15))
+
+    assert (await player.get_payment(payment))["failureReason"] == "not_completed"
+
+
 async def test_request_can_be_retried_after_gateway_outage(player, booking, gateway):
     headers = {"Idempotency-Key": "tap"}
     gateway.faults.is_down = True
