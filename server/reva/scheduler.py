@@ -1,6 +1,7 @@
 import asyncio
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
+from datetime import UTC, datetime, timedelta
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -10,6 +11,7 @@ from reva.activities import jobs as activities_jobs
 from reva.bookings import jobs as bookings_jobs
 from reva.bookings.reminders import jobs as reminders_jobs
 from reva.checkout import jobs as checkout_jobs
+from reva.core.database_errors import describe_database_error, is_transient_database_error
 from reva.core.errors import ServiceUnavailableError
 from reva.feed import jobs as feed_jobs
 from reva.notifications import jobs as notifications_jobs
@@ -22,6 +24,8 @@ from reva.users import jobs as users_jobs
 
 logger = structlog.get_logger()
 
+# Without this limit, processes that restart often would never run the hourly jobs.
+MAX_FIRST_RUN_DELAY = timedelta(seconds=15)
 # A job comes after those that create its work, so that one pass in order leaves nothing due.
 JOBS = [
     *feed_jobs.JOBS,
@@ -40,23 +44,31 @@ JOBS = [
 
 
 async def run_job(job: Job, runtime: Runtime) -> None:
+    job_logger = logger.bind(job=job.run.__name__)
     try:
         await job.run(runtime)
     except ServiceUnavailableError as error:
-        logger.warning("job_postponed", job=job.run.__name__, reason=error.message)
+        job_logger.warning("job_postponed", reason=error.message)
     except asyncio.CancelledError:
-        logger.info("job_interrupted_by_shutdown", job=job.run.__name__)
-    except Exception:
-        logger.exception("job_failed", job=job.run.__name__)
+        job_logger.info("job_interrupted_by_shutdown")
+    except Exception as error:
+        if is_transient_database_error(error):
+            job_logger.warning("job_postponed", reason=describe_database_error(error))
+        else:
+            job_logger.exception("job_failed")
 
 
 @contextmanager
 def run_scheduler(runtime: Runtime, jobs: Sequence[Job]) -> Iterator[None]:
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for job in jobs:
-        seconds = job.interval.total_seconds()
         scheduler.add_job(
-            run_job, "interval", args=[job, runtime], name=job.run.__name__, seconds=seconds
+            run_job,
+            "interval",
+            args=[job, runtime],
+            name=job.run.__name__,
+            seconds=job.interval.total_seconds(),
+            next_run_time=datetime.now(UTC) + min(job.interval, MAX_FIRST_RUN_DELAY),
         )
     scheduler.start()
     try:

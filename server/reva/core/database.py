@@ -36,14 +36,19 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
+from reva.core.database_errors import is_connection_error
 from reva.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 3
-POOL_TIMEOUT_SECONDS = 10
+POOL_TIMEOUT_SECONDS = 8
+# Enforced by the client, so it also ends the wait for a server that has stopped answering.
+STATEMENT_TIMEOUT_SECONDS = 8
 SERVER_SETTINGS = {
     "application_name": "reva",
-    "lock_timeout": "10s",
+    "lock_timeout": "7s",
+    # These two release the locks of a process that froze or lost its network.
     "statement_timeout": "30s",
+    "idle_in_transaction_session_timeout": "30s",
     # Compiling a query takes longer than running any of ours.
     "jit": "off",
     # Interval arithmetic must not follow a daylight saving change.
@@ -96,7 +101,11 @@ def create_engine(settings: DatabaseSettings, isolation_level: str) -> AsyncEngi
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": SERVER_SETTINGS},
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": STATEMENT_TIMEOUT_SECONDS,
+            "server_settings": SERVER_SETTINGS,
+        },
     )
 
 
@@ -134,7 +143,8 @@ class Database:
         """Lock and process each row that matches `is_due`, in a transaction of its own.
 
         A row that another process holds, or that is no longer due, is skipped. A row that fails
-        does not block the rest: the errors are raised together at the end.
+        does not block the rest: the errors are raised together at the end. A lost connection ends
+        the pass, since every remaining row would wait for a timeout.
         """
         async with self.open_read_session() as session:
             row_ids = (await session.scalars(select(model.id).where(is_due))).all()
@@ -146,6 +156,8 @@ class Database:
                     if row := await session.scalar(claim.where(model.id == row_id)):
                         await process_row(session, row)
             except Exception as error:
+                if is_connection_error(error):
+                    raise
                 errors.append(error)
         if errors:
             raise ExceptionGroup(f"{len(errors)} due {model.__name__} rows failed", errors)

@@ -1,13 +1,16 @@
 from collections.abc import Mapping
 
-import asyncpg
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
+from reva.core.database_errors import (
+    DATABASE_ERRORS,
+    describe_database_error,
+    is_transient_database_error,
+)
 from reva.core.errors import (
     ApiError,
     BadRequestError,
@@ -25,8 +28,6 @@ CODE_BY_STATUS: Mapping[int, str] = {
     error.status_code: error.code
     for error in (UnauthorizedError, NotFoundError, PayloadTooLargeError)
 }
-# Connection failure, deadlock, exhausted resources, lock timeout, shutdown or statement timeout.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "55", "57")
 
 
 def build_error_response(error: ApiError) -> JSONResponse:
@@ -56,17 +57,11 @@ def register_error_handlers(app: FastAPI) -> None:
         body = {"code": code, "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 
-    # asyncpg raises the first two unwrapped while it connects.
-    @app.exception_handler(OSError)
-    @app.exception_handler(asyncpg.PostgresError)
-    @app.exception_handler(exc.TimeoutError)
-    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
-        logger.warning("database_unavailable", error_type=type(error).__name__)
+    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+        if not is_transient_database_error(error):
+            raise error
+        logger.warning("database_unavailable", reason=describe_database_error(error))
         return build_error_response(ServiceUnavailableError("The database is unavailable"))
 
-    @app.exception_handler(exc.DBAPIError)
-    async def handle_database_error(request: Request, error: exc.DBAPIError) -> JSONResponse:
-        sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES):
-            return await handle_database_outage(request, error)
-        raise error
+    for error_class in DATABASE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)

@@ -8,10 +8,11 @@ from botocore.exceptions import BotoCoreError, ClientError
 
 from reva.core.errors import ServiceUnavailableError
 from reva.core.settings import Settings
+from reva.integrations.http import CONNECT_TIMEOUT_SECONDS, RESPONSE_TIMEOUT_SECONDS
 
 CLIENT_CONFIG = Config(
-    connect_timeout=2,
-    read_timeout=30,
+    connect_timeout=CONNECT_TIMEOUT_SECONDS,
+    read_timeout=RESPONSE_TIMEOUT_SECONDS,
     retries={"total_max_attempts": 1},
     signature_version="s3v4",
     s3={"addressing_style": "path"},

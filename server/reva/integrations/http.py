@@ -7,11 +7,14 @@ from reva.core.errors import ServiceUnavailableError
 
 logger = structlog.get_logger()
 
-TIMEOUT = httpx.Timeout(8, connect=2)
+# Their sum is below the app's request timeout of 15 seconds.
+CONNECT_TIMEOUT_SECONDS = 2
+RESPONSE_TIMEOUT_SECONDS = 8
 
 
 def create_http_client() -> httpx.AsyncClient:
-    return httpx.AsyncClient(timeout=TIMEOUT)
+    timeout = httpx.Timeout(RESPONSE_TIMEOUT_SECONDS, connect=CONNECT_TIMEOUT_SECONDS)
+    return httpx.AsyncClient(timeout=timeout)
 
 
 async def send_request(

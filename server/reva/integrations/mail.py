@@ -6,8 +6,7 @@ from fastapi_mail.errors import ConnectionErrors
 
 from reva.core.errors import ServiceUnavailableError
 from reva.core.settings import Settings
-
-TIMEOUT_SECONDS = 8
+from reva.integrations.http import RESPONSE_TIMEOUT_SECONDS
 
 
 class Mailer(Protocol):
@@ -26,7 +25,7 @@ class SmtpMailer:
             USE_CREDENTIALS=bool(settings.smtp_username),
             MAIL_FROM=settings.mail_from,
             MAIL_FROM_NAME="Reva",
-            TIMEOUT=TIMEOUT_SECONDS,
+            TIMEOUT=RESPONSE_TIMEOUT_SECONDS,
         )
         self._client = FastMail(config)
 

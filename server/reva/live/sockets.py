@@ -11,9 +11,9 @@ from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import Field, ValidationError
-from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from reva.core.database_errors import DATABASE_ERRORS
 from reva.core.errors import ApiError, BadRequestError, ServiceUnavailableError, UnauthorizedError
 from reva.core.schemas import Schema
 from reva.live.events import LiveEvent
@@ -55,7 +55,7 @@ async def serve_topic(
                 identity = await authenticate_token(session, runtime, token)
                 await authorize_user(session, identity.user_id)
                 return identity.user_id
-        except (OSError, SQLAlchemyError) as error:
+        except DATABASE_ERRORS as error:
             raise ServiceUnavailableError("The database is unavailable") from error
 
     async def forward_messages(subscription: Subscription) -> None:
