@@ -11,6 +11,11 @@ from reva.migrations import upgrade_database
 from reva.moderation.commands import commands as moderation_commands
 from reva.payments.commands import commands as refund_commands
 
+# Exceeds the usual idle timeout of a proxy, which must be the one to close a connection.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# Without a limit, one stalled client would keep a stopping process alive.
+SHUTDOWN_TIMEOUT_SECONDS = 20
+
 cli = typer.Typer(help="Operate a Reva server.", no_args_is_help=True, add_completion=False)
 cli.add_typer(club_commands, name="clubs")
 cli.add_typer(feed_commands, name="feeds")
@@ -29,6 +34,13 @@ def serve_api(
     host: str = "127.0.0.1",
     port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
     workers: int = 1,
+    forwarded_allow_ips: Annotated[
+        str,
+        typer.Option(
+            envvar="FORWARDED_ALLOW_IPS",
+            help="Comma-separated addresses or networks whose X-Forwarded-For header is trusted.",
+        ),
+    ] = "127.0.0.1,::1",
 ) -> None:
     """Serve the API and run the scheduled jobs."""
     # Report missing settings once, before the workers start.
@@ -41,5 +53,10 @@ def serve_api(
         workers=workers,
         log_config=None,
         access_log=False,
+        forwarded_allow_ips=forwarded_allow_ips,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Events are small, and compression would run once per socket for each of them.
+        ws_per_message_deflate=False,
     )
