@@ -1,5 +1,6 @@
 """The HTTP contract that the production adapter speaks."""
 
+import asyncio
 from typing import Annotated
 from uuid import UUID
 
@@ -8,6 +9,7 @@ from sqlalchemy import select
 
 from dev.stand_ins.payment_gateway.gateway import AppGateway, Gateway, describe_charge
 from dev.stand_ins.payment_gateway.models import GatewayCharge, GatewayRefund
+from reva.integrations.http import RESPONSE_TIMEOUT_SECONDS
 from reva.integrations.payment_processor import (
     Charge,
     PaymentPage,
@@ -29,7 +31,14 @@ async def check_request(gateway: AppGateway, authorization: Annotated[str, Heade
 router = APIRouter(prefix="/gateway", dependencies=[Depends(check_request)])
 
 
-def apply_response_fault(gateway: Gateway) -> None:
+async def apply_timeout_fault(gateway: Gateway) -> None:
+    if gateway.faults.timeout_count > 0:
+        gateway.faults.timeout_count -= 1
+        await asyncio.sleep(RESPONSE_TIMEOUT_SECONDS + 1)
+
+
+async def apply_response_fault(gateway: Gateway) -> None:
+    await apply_timeout_fault(gateway)
     if gateway.faults.loses_responses:
         raise HTTPException(504)
 
@@ -40,6 +49,7 @@ async def create_payment_page(
 ) -> PaymentPage:
     async with gateway.database.begin_transaction() as session:
         session.add(GatewayCharge(**dict(body)))
+    await apply_timeout_fault(gateway)
     return PaymentPage(url=f"{request.base_url}dev/card-form/{body.reference}")
 
 
@@ -49,7 +59,7 @@ async def charge_saved_card(body: SavedCardChargeRequest, gateway: AppGateway) -
         session.add(GatewayCharge(**body.model_dump(by_alias=False, exclude={"card_token"})))
     card_number, card_expiry = body.card_token.split()
     charge = await gateway.charge_card(body.reference, card_number, card_expiry)
-    apply_response_fault(gateway)
+    await apply_response_fault(gateway)
     return describe_charge(charge)
 
 
@@ -65,7 +75,7 @@ async def refund_charge(body: RefundRequest, gateway: AppGateway) -> RefundOutco
         return RefundOutcome(status=status, detail=f"The card issuer {status} the refund")
     async with gateway.database.begin_transaction() as session:
         session.add(GatewayRefund(**dict(body)))
-    apply_response_fault(gateway)
+    await apply_response_fault(gateway)
     return RefundOutcome(status=status)
 
 

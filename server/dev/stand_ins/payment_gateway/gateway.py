@@ -26,6 +26,8 @@ class GatewayFaults(Schema):
     callback_count: int = 1
     # A saved-card charge or a refund takes effect, and the answer is a 504.
     loses_responses: bool = False
+    # This many of the next requests take effect, and are answered after the caller's timeout.
+    timeout_count: int = 0
     refund_status: RefundStatus = RefundStatus.SUCCEEDED
 
 
