@@ -20,6 +20,9 @@ def validate_city_id(city_id: str) -> str:
     return city_id
 
 
+CityId = Annotated[str, Field(max_length=40), AfterValidator(validate_city_id)]
+
+
 class AvailabilityBlock(RequestSchema):
     """Weekday 0 is Sunday. A block runs past midnight if endMin is below startMin or above 1440."""
 
@@ -77,7 +80,7 @@ class ProfileUpdate(RequestSchema):
     side: Side | None = None
     style: Style | None = None
     availability: list[AvailabilityBlock] | None = Field(None, max_length=MAX_AVAILABILITY_BLOCKS)
-    home_city: Annotated[str, AfterValidator(validate_city_id)] | None = None
+    home_city: CityId | None = None
     location: Coordinates | None = None
     language: Language | None = None
     notify_prefs: NotifyPrefs | None = None

@@ -6,6 +6,8 @@ from contextlib import AsyncExitStack, asynccontextmanager
 import uvicorn
 from websockets.asyncio.client import connect
 
+from reva.live.sockets import MAX_SOCKET_MESSAGE_BYTES
+
 EVENT_TIMEOUT_SECONDS = 10
 
 
@@ -21,7 +23,9 @@ class LiveSocket:
 async def serve_sockets(app):
     listener = socket.create_server(("127.0.0.1", 0))
     base_url = f"ws://127.0.0.1:{listener.getsockname()[1]}"
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None))
+    server = uvicorn.Server(
+        uvicorn.Config(app, log_config=None, ws_max_size=MAX_SOCKET_MESSAGE_BYTES)
+    )
     serving = asyncio.create_task(server.serve([listener]))
     await app.state.live_hub.listening.wait()
 
