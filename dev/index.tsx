@@ -1,5 +1,6 @@
 /** The entry point of the browser preview. */
 import '@expo/metro-runtime';
+import './preview/preview.css';
 
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
@@ -10,6 +11,9 @@ import { routeContext } from '@/bootstrap/routeContext';
 import { useLanguage } from '@/i18n/language';
 
 import { createPreviewServices } from './preview/createPreviewServices';
+import { reportFontScaleOnResize } from './preview/fontScale';
+
+reportFontScaleOnResize();
 
 const App = createApp(createPreviewServices(), routeContext);
 

@@ -36,7 +36,7 @@ test('paying with a new card replaces Payment with Booking detail', async () => 
 
 test('a card is saved when the user chooses to', async () => {
   const device = await openApp(`/bookings/${booking.id}/pay`, player);
-  fireEvent(await screen.findByLabelText('Save this card for next time'), 'valueChange', true);
+  fireEvent.press(await screen.findByRole('switch', { name: /Save this card for next time/ }));
   await payThroughScreen(device);
   screen.unmount();
 

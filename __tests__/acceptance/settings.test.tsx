@@ -38,7 +38,7 @@ describe('preferences', () => {
   test('a player can be left out of Matches', async () => {
     await openApp('/settings', player);
 
-    fireEvent(await screen.findByLabelText('Show me in Matches'), 'valueChange', false);
+    fireEvent.press(await screen.findByRole('switch', { name: /Show me in Matches/ }));
 
     await waitForProfile({ isDiscoverable: false });
   });

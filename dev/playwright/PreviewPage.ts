@@ -3,17 +3,21 @@ import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { SignInResult } from '@/api/generated';
+import { MAX_LABEL_FONT_SCALE } from '@/constants/theme';
 import { getLanguage, t } from '@/i18n';
 import { SESSION_STORAGE_KEY } from '@/stores/session';
 
 import { API_URL_STORAGE_KEY } from '../preview/storageKeys';
 import { serializeSession } from '../standIns/storedSession';
 import type { TestServer } from '../testServer/TestServer';
+import { listScreenDefects } from './screenAudit';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const PHONES = [
-  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
-  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+const DISPLAYS = [
+  { suffix: '320', width: 320, height: 568, fontScale: 1, insets: { top: 20, bottom: 0 } },
+  // At the cap itself, capped labels and other text have the same scale.
+  { suffix: 'large-text', width: 375, height: 812, fontScale: MAX_LABEL_FONT_SCALE, insets: { top: 44, bottom: 34 } },
+  { suffix: '390', width: 390, height: 844, fontScale: 1, insets: { top: 47, bottom: 34 } },
 ];
 const LAYOUT_DELAY_MS = 500;
 
@@ -73,18 +77,19 @@ export class PreviewPage {
     await this.page.context().setOffline(isOffline);
   }
 
-  /** Saves `<name>.<language>.<width>.png` for each phone size. */
+  /** Audits the screen on each display and saves it as `<name>.<language>.<suffix>.png`. */
   async captureScreen(name: string, { isLoading = false } = {}): Promise<void> {
     const skeletons = this.page.getByRole('progressbar', { name: t('common.loading') });
     if (!isLoading) await expect(skeletons).toHaveCount(0);
     const devTools = await this.page.context().newCDPSession(this.page);
-    for (const { width, height, insets } of PHONES) {
+    for (const { suffix, width, height, fontScale, insets } of DISPLAYS) {
+      await this.page.evaluate((value) => document.body.style.setProperty('--font-scale', value), String(fontScale));
       await this.page.setViewportSize({ width, height });
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await this.page.waitForTimeout(LAYOUT_DELAY_MS);
-      await this.page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${name}.${getLanguage()}.${width}.png`),
-      });
+      const fileName = `${name}.${getLanguage()}.${suffix}.png`;
+      await this.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+      expect.soft(await listScreenDefects(this.page), `Defects in ${fileName}`).toEqual([]);
     }
   }
 }

@@ -8,7 +8,6 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const SMALL_HEIGHT = 40;
 
 const VARIANTS = {
   primary: { fill: Colors.primary, color: 'textInverse' },
@@ -49,7 +48,6 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isUnavailable || isLoading}
-      hitSlop={isSmall ? (MIN_TOUCH_TARGET - SMALL_HEIGHT) / 2 : undefined}
       style={[styles.button, isSmall && styles.small, { backgroundColor: fill }, style]}
       {...props}
     >
@@ -73,5 +71,5 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.sm,
     borderRadius: Radius.md,
   },
-  small: { minHeight: SMALL_HEIGHT, borderRadius: Radius.sm },
+  small: { minHeight: MIN_TOUCH_TARGET },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { Colors } from '@/constants/theme';
 
@@ -10,16 +10,30 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the control, because the system's switch is smaller than a touch target. */
 export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactElement {
-  const control = (
-    <Switch
-      aria-label={props.title}
-      value={value}
-      disabled={props.isDisabled}
-      onValueChange={onChange}
-      trackColor={{ true: Colors.primary, false: Colors.controlOff }}
-      thumbColor={Colors.background}
+  const indicator = (
+    <View aria-hidden style={styles.indicator}>
+      <Switch
+        value={value}
+        disabled={props.isDisabled}
+        trackColor={{ true: Colors.primary, false: Colors.controlOff }}
+        ios_backgroundColor={Colors.controlOff}
+        thumbColor={Colors.background}
+      />
+    </View>
+  );
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={value}
+      trailing={indicator}
+      onPress={() => onChange(!value)}
+      {...props}
     />
   );
-  return <ListRow trailing={control} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

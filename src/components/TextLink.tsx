@@ -25,6 +25,7 @@ export function TextLink({ label, onPress, color = 'primary' }: TextLinkProps): 
 const styles = StyleSheet.create({
   // The negative margin keeps the full touch target from stretching the row around it.
   target: {
+    minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: Spacing.md,

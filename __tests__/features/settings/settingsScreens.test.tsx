@@ -16,7 +16,7 @@ test('restores a setting whose change could not be saved', async () => {
   server.setTimedOut('PATCH /me');
   await renderScreen(server, '/settings');
 
-  fireEvent(await screen.findByLabelText('Game reminders'), 'valueChange', false);
+  fireEvent.press(await screen.findByRole('switch', { name: /Game reminders/ }));
   await findText('This is taking too long.');
 
   expect(await findText('2 h before each game')).toBeOnTheScreen();

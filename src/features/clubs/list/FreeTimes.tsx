@@ -14,14 +14,11 @@ import { isolateLtr } from '@/utils/text';
 import { formatTime } from '@/utils/time';
 
 const BUTTON_WIDTH = 70;
-const BUTTON_HEIGHT = 40;
-const HIT_SLOP = (MIN_TOUCH_TARGET - BUTTON_HEIGHT) / 2;
 const SKELETON_COUNT = 4;
 
 function TimeButton({ label, ...props }: TouchableProps & { label: string }): ReactElement {
   return (
     <Touchable
-      hitSlop={HIT_SLOP}
       isSelector
       style={[styles.button, props.disabled && styles.disabled]}
       {...props}
@@ -76,17 +73,17 @@ export function FreeTimesSkeleton(): ReactElement {
   return (
     <Row style={styles.row}>
       {Array.from({ length: SKELETON_COUNT }, (_, index) => (
-        <Skeleton key={index} width={BUTTON_WIDTH} height={BUTTON_HEIGHT} radius={Radius.sm} />
+        <Skeleton key={index} width={BUTTON_WIDTH} height={MIN_TOUCH_TARGET} radius={Radius.sm} />
       ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: Spacing.sm, paddingHorizontal: CARD_PADDING, paddingVertical: HIT_SLOP },
+  row: { gap: Spacing.sm, paddingHorizontal: CARD_PADDING, paddingVertical: Spacing.xs },
   button: {
     minWidth: BUTTON_WIDTH,
-    height: BUTTON_HEIGHT,
+    height: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: Spacing.sm,

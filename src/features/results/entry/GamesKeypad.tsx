@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -8,8 +8,6 @@ import { t } from '@/i18n';
 
 import { MAX_GAMES } from './scoreSchema';
 
-/** In a narrower window, one row of keys would be too small for a thumb. */
-const MIN_SINGLE_ROW_WIDTH = 375;
 const KEY_INSET = 3;
 
 interface GamesKeypadProps {
@@ -18,7 +16,6 @@ interface GamesKeypadProps {
 }
 
 export function GamesKeypad({ value, onSelect }: GamesKeypadProps): ReactElement {
-  const width = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH ? '25%' : '12.5%';
   return (
     <View style={styles.keypad}>
       {Array.from({ length: MAX_GAMES + 1 }, (_, games) => (
@@ -28,7 +25,7 @@ export function GamesKeypad({ value, onSelect }: GamesKeypadProps): ReactElement
           aria-selected={games === value}
           isSelector
           onPress={() => onSelect(games)}
-          style={[styles.target, { width }]}
+          style={styles.target}
         >
           <View style={[styles.key, games === value && styles.selected]}>
             <Text
@@ -48,7 +45,7 @@ export function GamesKeypad({ value, onSelect }: GamesKeypadProps): ReactElement
 
 const styles = StyleSheet.create({
   keypad: { flexDirection: 'row', flexWrap: 'wrap', margin: -KEY_INSET },
-  target: { padding: KEY_INSET },
+  target: { width: '25%', padding: KEY_INSET },
   key: {
     height: MIN_TOUCH_TARGET,
     justifyContent: 'center',
