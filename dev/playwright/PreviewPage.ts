@@ -16,7 +16,13 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const DISPLAYS = [
   { suffix: '320', width: 320, height: 568, fontScale: 1, insets: { top: 20, bottom: 0 } },
   // At the cap itself, capped labels and other text have the same scale.
-  { suffix: 'large-text', width: 375, height: 812, fontScale: MAX_LABEL_FONT_SCALE, insets: { top: 44, bottom: 34 } },
+  {
+    suffix: 'large-text',
+    width: 375,
+    height: 812,
+    fontScale: MAX_LABEL_FONT_SCALE,
+    insets: { top: 44, bottom: 34 },
+  },
   { suffix: '390', width: 390, height: 844, fontScale: 1, insets: { top: 47, bottom: 34 } },
 ];
 const LAYOUT_DELAY_MS = 500;
@@ -83,7 +89,10 @@ export class PreviewPage {
     if (!isLoading) await expect(skeletons).toHaveCount(0);
     const devTools = await this.page.context().newCDPSession(this.page);
     for (const { suffix, width, height, fontScale, insets } of DISPLAYS) {
-      await this.page.evaluate((value) => document.body.style.setProperty('--font-scale', value), String(fontScale));
+      await this.page.evaluate(
+        (value) => document.body.style.setProperty('--font-scale', value),
+        String(fontScale),
+      );
       await this.page.setViewportSize({ width, height });
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await this.page.waitForTimeout(LAYOUT_DELAY_MS);

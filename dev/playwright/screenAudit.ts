@@ -15,7 +15,8 @@ interface VisibleText {
   isOutsideWindow: boolean;
 }
 
-const CONTROL_SELECTOR = ':is(button, a, input, textarea, [tabindex]):not([role=none], [role=dialog])';
+const CONTROL_SELECTOR =
+  ':is(button, a, input, textarea, [tabindex]):not([role=none], [role=dialog])';
 
 const RAW_VALUE_PATTERNS = {
   id: /[\da-f]{8}-[\da-f]{4}-/,
@@ -31,19 +32,24 @@ const ENGLISH_WORD_PATTERN = /(^|\s)[a-z]{2,}(\s|$)/;
 function describeControls(elements: HTMLElement[]): Control[] {
   return elements
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
-    .map((element) => ({
-      role: element.matches('input, textarea') ? 'textbox' : element.role,
-      name: (element.ariaLabel ?? element.innerText).replace(/\s+/g, ' ').trim(),
-      width: element.offsetWidth,
-      height: element.offsetHeight,
-    }));
+    .map((element) => {
+      const label = element instanceof HTMLInputElement ? element.labels?.[0] : element;
+      return {
+        role: element.role ?? (element.matches('div') ? null : element.localName),
+        name: (element.ariaLabel ?? label?.innerText ?? '').replace(/\s+/g, ' ').trim(),
+        width: element.offsetWidth,
+        height: element.offsetHeight,
+      };
+    });
 }
 
 /** Runs in the page. */
 function describeTexts(elements: HTMLElement[]): VisibleText[] {
   function canScrollSideways(element: HTMLElement | null): boolean {
     if (!element) return false;
-    return getComputedStyle(element).overflowX === 'auto' || canScrollSideways(element.parentElement);
+    return (
+      getComputedStyle(element).overflowX === 'auto' || canScrollSideways(element.parentElement)
+    );
   }
   return elements
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))

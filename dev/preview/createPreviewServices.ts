@@ -5,6 +5,7 @@ import { location } from '@/device/location';
 import { createTileMapView } from '@/device/map/TileMapView';
 import { createServerConnection } from '@/device/server';
 import { VideoPlayer } from '@/device/VideoPlayer';
+import { isRtl } from '@/i18n';
 import type { AppServices } from '@/services/context';
 import type { InAppBrowser, Localization, NetworkMonitor } from '@/services/interfaces';
 import { showToast } from '@/stores/toast';
@@ -26,7 +27,9 @@ const network: NetworkMonitor = {
 };
 
 const localization: Localization = {
-  startTextAlign: undefined,
+  get startTextAlign() {
+    return isRtl() ? 'right' : 'left';
+  },
   getDeviceLanguage: () => (navigator.language.startsWith('he') ? 'he' : 'en'),
   async applyDirection(isRtl) {
     document.dir = isRtl ? 'rtl' : 'ltr';

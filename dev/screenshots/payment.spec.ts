@@ -4,6 +4,7 @@ import { HOUR_MS } from '@/utils/time';
 
 import { test } from '../playwright/fixtures';
 import { clickPay, openCardForm, submitCardForm } from '../playwright/payment';
+import { PreviewPage } from '../playwright/PreviewPage';
 
 test('payment with a new card', async ({ preview, server }) => {
   const player = await server.createPlayer('Neta Bar');
@@ -26,6 +27,7 @@ test('payment with a new card', async ({ preview, server }) => {
 
   const form = await openCardForm(preview);
   await preview.captureScreen('payment-waiting');
+  await new PreviewPage(form, server).captureScreen('payment-card-form');
   await submitCardForm(form, 'declined');
   await preview.getText(t('payment.status.declined.title')).waitFor();
   await preview.captureScreen('payment-declined');

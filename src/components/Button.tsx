@@ -8,7 +8,6 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-
 const VARIANTS = {
   primary: { fill: Colors.primary, color: 'textInverse' },
   secondary: { fill: Colors.tint, color: 'primaryDark' },

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Spacing } from '@/constants/theme';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { addDays, formatDate, getLocalDate } from '@/utils/time';
 
 import { DateTile } from './DateTile';
@@ -28,10 +29,12 @@ export function DayStrip({ date, onChange }: DayStripProps): ReactElement {
   const firstVisibleIndex = Math.max(days.indexOf(date ?? today) - LEADING_TILE_COUNT, 0);
   const [hasContentSize, setHasContentSize] = useState(false);
 
+  const isMotionReduced = useIsMotionReduced();
   useEffect(() => {
     // A right-to-left list cannot compute an offset before it knows its content size.
-    if (hasContentSize) list.current?.scrollToIndex({ index: firstVisibleIndex });
-  }, [firstVisibleIndex, hasContentSize]);
+    if (!hasContentSize) return;
+    list.current?.scrollToIndex({ index: firstVisibleIndex, animated: !isMotionReduced });
+  }, [firstVisibleIndex, hasContentSize, isMotionReduced]);
 
   return (
     <FlatList

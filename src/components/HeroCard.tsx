@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Gradients, Radius, Spacing } from '@/constants/theme';
+import { isRtl } from '@/i18n';
 
 interface HeroCardProps {
   children: ReactNode;
@@ -13,8 +14,8 @@ export function HeroCard({ children, style }: HeroCardProps): ReactElement {
   return (
     <LinearGradient
       colors={Gradients.hero}
-      start={[0, 0]}
-      end={[1, 1]}
+      start={[isRtl() ? 1 : 0, 0]}
+      end={[isRtl() ? 0 : 1, 1]}
       style={[styles.card, style]}
     >
       <View style={styles.circle} />

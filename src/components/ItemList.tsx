@@ -38,6 +38,7 @@ export function ItemList<Item>({
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}
       refreshControl={refreshControl}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}

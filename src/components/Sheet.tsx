@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,8 +26,11 @@ interface SheetProps {
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const animationType = useIsMotionReduced() ? 'none' : 'fade';
+  // A modal would also cover a screen that a notification or a link opens above this one.
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -41,6 +45,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
         />
         <View
           aria-modal
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, Spacing.lg) }]}
         >
           <Row justify="space-between" style={styles.header}>

@@ -5,7 +5,7 @@ import { type FontWeight, getFontFamily } from '@/constants/fonts';
 import { type ColorName, Colors, FontSize, MAX_LABEL_FONT_SCALE } from '@/constants/theme';
 import { isRtl } from '@/i18n';
 import { useServices } from '@/services/context';
-import { containsHebrew } from '@/utils/text';
+import { containsHebrew, isIsolatedName } from '@/utils/text';
 
 const VARIANTS = {
   display: { fontSize: FontSize.xxxl, lineHeight: 38, weight: 'bold' },
@@ -38,7 +38,10 @@ export function Text({
 }: TextProps): ReactElement {
   const { localization } = useServices();
   const { fontSize, lineHeight } = VARIANTS[variant];
-  const hasHebrew = typeof props.children === 'string' && containsHebrew(props.children);
+  const text = typeof props.children === 'string' ? props.children : '';
+  const hasHebrew = containsHebrew(text);
+  // A name alone takes its script's direction, so that truncation removes its end.
+  const isTextRtl = isIsolatedName(text) ? hasHebrew : isRtl();
   return (
     <NativeText
       numberOfLines={isCompact ? 1 : undefined}
@@ -50,7 +53,7 @@ export function Text({
           color: Colors[color],
           fontFamily: getFontFamily(weight, isRtl() || hasHebrew),
           textAlign: isCentered ? 'center' : localization.startTextAlign,
-          writingDirection: isRtl() ? 'rtl' : 'ltr',
+          writingDirection: isTextRtl ? 'rtl' : 'ltr',
           flexShrink: 1,
         },
         style,

@@ -36,7 +36,8 @@ export type ColorName = keyof typeof Colors;
 
 export const Gradients = {
   brand: [Colors.primary, Colors.primaryDark],
-  hero: [Colors.primary, Colors.primaryDark, '#014d24'],
+  // Starts darker than `primary`, on which accent text has a contrast below 4.5.
+  hero: ['#007a33', Colors.primaryDark, '#014d24'],
 } as const;
 
 export const AvatarPalette = [

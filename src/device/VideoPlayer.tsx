@@ -12,7 +12,9 @@ export function VideoPlayer({ url, onError }: VideoPlayerProps): ReactElement {
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   return (
     <VideoView
       player={player}

@@ -8,6 +8,8 @@ export const location: LocationProvider = {
   async getPosition() {
     const { coords } = await Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.Balanced,
+      // On Android the dialog would reopen each time that the app regains focus from it.
+      mayShowUserSettingsDialog: false,
     });
     return { lat: coords.latitude, lng: coords.longitude };
   },

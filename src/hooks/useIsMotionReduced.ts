@@ -1,14 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+/** The setting can only be read asynchronously, so the store has it ready for a first render. */
+const useMotionStore = create(() => false);
 
 export function useIsMotionReduced(): boolean {
-  const [isReduced, setIsReduced] = useState(false);
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => {
-      if (isEnabled) setIsReduced(true);
-    });
+    const setIsReduced = (isReduced: boolean): void => useMotionStore.setState(isReduced);
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
     const listener = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
     return () => listener.remove();
   }, []);
-  return isReduced;
+  return useMotionStore();
 }

@@ -11,6 +11,10 @@ export function isolateName(name: string): string {
   return `\u2068${name}\u2069`;
 }
 
+export function isIsolatedName(text: string): boolean {
+  return /^\u2068[^\u2069]*\u2069$/.test(text);
+}
+
 export function containsHebrew(text: string): boolean {
   return /[\u05d0-\u05ea]/.test(text);
 }

@@ -1,18 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { Icon } from '@/components/Icon';
-import { Colors, MIN_TOUCH_TARGET, Radius, Shadows } from '@/constants/theme';
+import { Colors, MIN_TOUCH_TARGET } from '@/constants/theme';
+
+/** From the marked point to the pin's centre. The pin stands above it, clear of the town's name. */
+export const PIN_CENTER_OFFSET = { x: 0, y: -MIN_TOUCH_TARGET / 2 };
 
 export function MapPin({ isSelected }: { isSelected: boolean }): ReactElement {
+  const size = isSelected ? MIN_TOUCH_TARGET : 36;
   return (
     <View style={styles.target}>
-      <View style={[styles.pin, isSelected && styles.selected]}>
-        <Icon
-          name="tennisball"
-          size={isSelected ? 22 : 14}
-          color={isSelected ? 'accent' : 'textInverse'}
+      <Svg width={size} height={size} viewBox="0 0 36 36">
+        <Path
+          d="M18 35C13 29 4 24 4 15a14 14 0 0 1 28 0c0 9-9 14-14 20z"
+          fill={isSelected ? Colors.primaryDark : Colors.primary}
+          stroke={Colors.background}
+          strokeWidth={1.5}
         />
+      </Svg>
+      <View style={[styles.icon, { bottom: size * 0.36 }]}>
+        <Icon name="tennisball" size={size * 0.42} color={isSelected ? 'accent' : 'textInverse'} />
       </View>
     </View>
   );
@@ -23,18 +32,7 @@ const styles = StyleSheet.create({
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
   },
-  pin: {
-    width: 28,
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: Colors.background,
-    borderRadius: Radius.pill,
-    backgroundColor: Colors.primary,
-    boxShadow: Shadows.raised,
-  },
-  selected: { width: 42, backgroundColor: Colors.primaryDark },
+  icon: { position: 'absolute' },
 });

@@ -4,7 +4,7 @@ import MapView, { Marker, type Region, UrlTile } from 'react-native-maps';
 
 import type { MapViewProps } from '@/services/media';
 
-import { MapPin } from './MapPin';
+import { MapPin, PIN_CENTER_OFFSET } from './MapPin';
 import { clampToBounds, MAX_TILE_ZOOM, MAX_ZOOM, MIN_ZOOM, TILE_SIZE } from './projection';
 import { extractTileFiles } from './tileFiles';
 import { useTileUrlResolver } from './tilePack';
@@ -33,7 +33,6 @@ export function NativeMapView({
     <MapView
       ref={map}
       style={StyleSheet.absoluteFill}
-      pointerEvents={onSelect ? 'auto' : 'none'}
       // The map fits the larger span, so a small latitude span leaves the width in charge.
       initialRegion={{
         latitude: initialCamera.lat,
@@ -59,7 +58,9 @@ export function NativeMapView({
           key={id}
           accessibilityLabel={label}
           coordinate={{ latitude: lat, longitude: lng }}
-          anchor={{ x: 0.5, y: 0.5 }}
+          // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
+          anchor={{ x: 0.5, y: 1 }}
+          centerOffset={PIN_CENTER_OFFSET}
           onPress={() => onSelect?.(id)}
         >
           <MapPin isSelected={id === selectedId} />

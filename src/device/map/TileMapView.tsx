@@ -9,7 +9,7 @@ import { Spacing } from '@/constants/theme';
 import { t } from '@/i18n';
 import type { MapViewProps } from '@/services/media';
 
-import { MapPin } from './MapPin';
+import { MapPin, PIN_CENTER_OFFSET } from './MapPin';
 import {
   getOffset,
   listVisibleTiles,
@@ -27,6 +27,10 @@ const TILE_OVERLAP = 1;
 /** A transform from the centre, unlike `left`, is not mirrored in a right-to-left layout. */
 function getPositionStyle({ x, y }: Point): Pick<ViewStyle, 'position' | 'transform'> {
   return { position: 'absolute', transform: [{ translateX: x }, { translateY: y }] };
+}
+
+function getPinCenter({ x, y }: Point): Point {
+  return { x: x + PIN_CENTER_OFFSET.x, y: y + PIN_CENTER_OFFSET.y };
 }
 
 /** Creates a map that draws the bundled tiles itself, for where react-native-maps cannot mount. */
@@ -71,7 +75,7 @@ export function createTileMapView(loadTiles: TileLoader): ComponentType<MapViewP
             aria-selected={marker.id === selectedId}
             disabled={!onSelect}
             onPress={() => onSelect?.(marker.id)}
-            style={getPositionStyle(getOffset(camera, marker))}
+            style={getPositionStyle(getPinCenter(getOffset(camera, marker)))}
           >
             <MapPin isSelected={marker.id === selectedId} />
           </Touchable>

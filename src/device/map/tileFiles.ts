@@ -2,6 +2,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { getTilePackAsset, splitTilePack, type TileUrlResolver } from './tilePack';
 
+/** `write` blocks the JavaScript thread, so touches are handled between batches. */
+const WRITE_BATCH_SIZE = 25;
+
 /** Unpacks the bundled tiles into the cache directory, once per version of the pack. */
 export async function extractTileFiles(): Promise<TileUrlResolver> {
   const asset = await getTilePackAsset().downloadAsync();
@@ -10,8 +13,10 @@ export async function extractTileFiles(): Promise<TileUrlResolver> {
   if (!completionMarker.exists) {
     directory.create({ idempotent: true });
     const pack = await new File(asset.localUri ?? asset.uri).bytes();
-    for (const [name, png] of splitTilePack(pack))
-      await new File(directory, `${name}.png`).write(png);
+    for (const [index, [name, png]] of splitTilePack(pack).entries()) {
+      new File(directory, `${name}.png`).write(png);
+      if (index % WRITE_BATCH_SIZE === 0) await new Promise((resolve) => setTimeout(resolve));
+    }
     completionMarker.create();
   }
   // Concatenated, because File would percent-encode the braces of a URL template.

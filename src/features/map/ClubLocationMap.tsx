@@ -18,5 +18,12 @@ export function ClubLocationMap({ club }: { club: ClubSummary }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 180, borderWidth: 1, borderColor: Colors.border, borderRadius: Radius.md },
+  map: {
+    height: 180,
+    borderWidth: 1,
+    borderColor: Colors.border,
+    borderRadius: Radius.md,
+    // A drag on the map scrolls the screen.
+    pointerEvents: 'none',
+  },
 });

@@ -39,7 +39,7 @@ export function ClubsMap({ clubs }: { clubs: Club[] }): ReactElement | null {
     <MapFrame
       key={firstClub.id}
       clubs={clubs}
-      initialCamera={{ lat: firstClub.lat, lng: firstClub.lng, zoom: 10 }}
+      initialCamera={{ lat: firstClub.lat, lng: firstClub.lng, zoom: 11 }}
       selectedId={selectedId}
       onSelect={setSelectedId}
       style={styles.map}

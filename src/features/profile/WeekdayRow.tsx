@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { Colors, MIN_TOUCH_TARGET, Radius } from '@/constants/theme';
+import { Colors, MIN_TOUCH_TARGET, Radius, Spacing } from '@/constants/theme';
 import { joinDetails } from '@/utils/text';
 import { formatWeekday } from '@/utils/time';
 
@@ -11,7 +11,9 @@ import { type Coverage, WEEKDAYS } from './availability';
 
 const CHECKED_STATES = { none: false, partial: 'mixed', full: true } as const;
 const TEXT_COLORS = { none: 'textSecondary', partial: 'primaryDark', full: 'textInverse' } as const;
-const CELL_INSET = 2;
+const CELL_INSET = Spacing.xs;
+/** Below this width, seven touch targets do not fit in one row. */
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
 
 interface WeekdayRowProps {
   role: 'checkbox' | 'radio';
@@ -27,6 +29,7 @@ export function WeekdayRow({
   getCoverage,
   onPress,
 }: WeekdayRowProps): ReactElement {
+  const isWrapped = useWindowDimensions().width < MIN_SINGLE_ROW_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
       {WEEKDAYS.map((weekday) => {
@@ -39,7 +42,7 @@ export function WeekdayRow({
             aria-checked={CHECKED_STATES[coverage]}
             isSelector
             onPress={() => onPress(weekday)}
-            style={styles.target}
+            style={[styles.target, isWrapped ? styles.quarterWidth : styles.flexible]}
           >
             <View style={[styles.cell, styles[coverage]]}>
               <Text
@@ -61,13 +64,10 @@ export function WeekdayRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -CELL_INSET },
-  target: {
-    flex: 1,
-    height: MIN_TOUCH_TARGET,
-    paddingHorizontal: CELL_INSET,
-    paddingVertical: 2 * CELL_INSET,
-  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_INSET },
+  target: { height: MIN_TOUCH_TARGET, padding: CELL_INSET },
+  flexible: { flex: 1 },
+  quarterWidth: { width: '25%' },
   cell: { flex: 1, justifyContent: 'center', borderRadius: Radius.sm },
   none: { backgroundColor: Colors.neutralFill },
   partial: { borderWidth: 1.5, borderColor: Colors.primary, backgroundColor: Colors.tintStrong },

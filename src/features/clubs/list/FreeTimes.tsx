@@ -18,11 +18,7 @@ const SKELETON_COUNT = 4;
 
 function TimeButton({ label, ...props }: TouchableProps & { label: string }): ReactElement {
   return (
-    <Touchable
-      isSelector
-      style={[styles.button, props.disabled && styles.disabled]}
-      {...props}
-    >
+    <Touchable isSelector style={[styles.button, props.disabled && styles.disabled]} {...props}>
       <Text variant="label" color={props.disabled ? 'textMuted' : 'primaryDark'} isCompact>
         {label}
       </Text>
