@@ -1,6 +1,5 @@
 /** The entry point of the browser preview. */
 import '@expo/metro-runtime';
-import './preview/preview.css';
 
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
@@ -11,9 +10,9 @@ import { routeContext } from '@/bootstrap/routeContext';
 import { useLanguage } from '@/i18n/language';
 
 import { createPreviewServices } from './preview/createPreviewServices';
-import { reportFontScaleOnResize } from './preview/fontScale';
+import { applyPhoneAppearance } from './preview/phoneAppearance';
 
-reportFontScaleOnResize();
+applyPhoneAppearance();
 
 const App = createApp(createPreviewServices(), routeContext);
 

@@ -25,7 +25,7 @@ const DISPLAYS = [
   },
   { suffix: '390', width: 390, height: 844, fontScale: 1, insets: { top: 47, bottom: 34 } },
 ];
-const LAYOUT_DELAY_MS = 500;
+const LAYOUT_DELAY_MS = 350;
 
 /** The browser preview in one window. */
 export class PreviewPage {

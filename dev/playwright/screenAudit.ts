@@ -16,7 +16,7 @@ interface VisibleText {
 }
 
 const CONTROL_SELECTOR =
-  ':is(button, a, input, textarea, [tabindex]):not([role=none], [role=dialog])';
+  ':is(button, a, input, textarea, [tabindex]):not([role=presentation], [role=dialog])';
 
 const RAW_VALUE_PATTERNS = {
   id: /[\da-f]{8}-[\da-f]{4}-/,

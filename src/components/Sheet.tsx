@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     borderTopEndRadius: Radius.xl,
     backgroundColor: Colors.background,
   },
-  header: { paddingTop: Spacing.md, paddingStart: Spacing.lg, paddingEnd: Spacing.xs },
+  header: { paddingTop: Spacing.md, paddingBottom: Spacing.xs, paddingStart: Spacing.lg, paddingEnd: Spacing.xs },
   // With `flex: 1`, a scroll view inside a content-sized parent has no height on a phone.
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: Spacing.md, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs },
