@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Colors, Gradients, Radius, Spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatMoney } from '@/utils/money';
 
 import { Avatar, OpenSeatAvatar } from './Avatar';
@@ -10,9 +11,6 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** Below this width, divided by the font scale, a seat's text no longer fits beside its avatar. */
-const MIN_INLINE_WINDOW_WIDTH = 350;
 
 export interface CourtSeat {
   title: string;
@@ -26,8 +24,7 @@ export interface CourtSeat {
 }
 
 function Seat({ seat }: { seat: CourtSeat }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WINDOW_WIDTH;
+  const isStacked = useIsNarrow();
   const color = seat.isOwn ? 'onAccent' : 'textInverse';
   const amount = formatMoney(seat.amountAgorot);
   const label = [seat.title, amount, seat.status].filter(Boolean).join(', ');

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { Colors, Radius, Spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useServices } from '@/services/context';
 
 import { Icon, type IconName } from './Icon';
@@ -32,9 +33,10 @@ export function Notice({
   trailing,
 }: NoticeProps): ReactElement {
   const { fill, border, color } = TONES[tone];
+  const hasRoomForIcon = !useIsNarrow() || !trailing;
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: fill, borderColor: border }]}>
-      <Icon name={icon} size={22} color={color} />
+      {hasRoomForIcon && <Icon name={icon} size={22} color={color} />}
       <Column isFlexible accessible role={tone === 'error' ? 'alert' : undefined}>
         <Text variant="label" color={color}>
           {title}

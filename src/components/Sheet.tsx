@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Colors, Radius, Spacing } from '@/constants/theme';
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { t } from '@/i18n';
 
 import { IconButton } from './IconButton';
@@ -28,6 +29,10 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
   const animationType = useIsMotionReduced() ? 'none' : 'fade';
   // A modal would also cover a screen that a notification or a link opens above this one.
   const isFocused = useIsFocused();
+  const titleVariant = useIsNarrow() ? 'heading' : 'title';
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const isScrollable = Math.floor(contentHeight) > Math.ceil(viewportHeight);
   return (
     <Modal
       visible={isFocused}
@@ -49,7 +54,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
           style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, Spacing.lg) }]}
         >
           <Row justify="space-between" style={styles.header}>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={titleVariant}>
               {title}
             </Text>
             <IconButton
@@ -61,13 +66,15 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             style={styles.scroll}
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
           {footer && (
-            <Column gap="sm" style={styles.footer}>
+            <Column gap="sm" style={[styles.footer, isScrollable && styles.divided]}>
               {footer}
             </Column>
           )}
@@ -86,9 +93,15 @@ const styles = StyleSheet.create({
     borderTopEndRadius: Radius.xl,
     backgroundColor: Colors.background,
   },
-  header: { paddingTop: Spacing.md, paddingBottom: Spacing.xs, paddingStart: Spacing.lg, paddingEnd: Spacing.xs },
+  header: {
+    paddingTop: Spacing.md,
+    paddingBottom: Spacing.xs,
+    paddingStart: Spacing.lg,
+    paddingEnd: Spacing.xs,
+  },
   // With `flex: 1`, a scroll view inside a content-sized parent has no height on a phone.
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: Spacing.md, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs },
   footer: { paddingHorizontal: Spacing.lg, paddingTop: Spacing.md },
+  divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: Colors.border },
 });

@@ -20,6 +20,7 @@ interface LiveOptions {
 export function useLiveEvents(path: string, { onEvent, refetch }: LiveOptions): boolean {
   const { server } = useServices();
   const [isLive, setIsLive] = useState(false);
+  const [hasLostAccess, setHasLostAccess] = useState(false);
   const isOnline = useIsOnline();
   const isScreenFocused = useIsFocused();
   const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
@@ -29,10 +30,16 @@ export function useLiveEvents(path: string, { onEvent, refetch }: LiveOptions): 
   const handleEvent = useEffectEvent((event: LiveEvent) => {
     if (event.type === 'ready') {
       setIsLive(true);
+      setHasLostAccess(false);
       refetch();
     } else {
       onEvent(event);
     }
+  });
+  // Each further refetch would replace the screen's explanation with its skeleton for a moment.
+  const handleAccessLoss = useEffectEvent(() => {
+    if (!hasLostAccess) refetch();
+    setHasLostAccess(true);
   });
 
   useEffect(() => {
@@ -40,15 +47,15 @@ export function useLiveEvents(path: string, { onEvent, refetch }: LiveOptions): 
     return openLiveConnection(server, path, {
       onEvent: (event) => handleEvent(event),
       onDisconnect: () => setIsLive(false),
-      onAccessLost: () => refetchData(),
+      onAccessLost: () => handleAccessLoss(),
     });
   }, [isActive, path, server]);
 
   useEffect(() => {
-    if (!isActive || isLive) return;
+    if (!isActive || isLive || hasLostAccess) return;
     const timer = setInterval(() => refetchData(), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isActive, isLive]);
+  }, [hasLostAccess, isActive, isLive]);
 
   return isLive;
 }

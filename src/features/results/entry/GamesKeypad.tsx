@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Colors, MIN_TOUCH_TARGET, Radius } from '@/constants/theme';
-import { t } from '@/i18n';
+import { isRtl, t } from '@/i18n';
 
 import { MAX_GAMES } from './scoreSchema';
 
@@ -15,9 +15,10 @@ interface GamesKeypadProps {
   onSelect: (games: number) => void;
 }
 
+/** Counts from the left in Hebrew too, as a phone's keypad does. */
 export function GamesKeypad({ value, onSelect }: GamesKeypadProps): ReactElement {
   return (
-    <View style={styles.keypad}>
+    <View style={[styles.keypad, { flexDirection: isRtl() ? 'row-reverse' : 'row' }]}>
       {Array.from({ length: MAX_GAMES + 1 }, (_, games) => (
         <Touchable
           key={games}
@@ -44,7 +45,7 @@ export function GamesKeypad({ value, onSelect }: GamesKeypadProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  keypad: { flexDirection: 'row', flexWrap: 'wrap', margin: -KEY_INSET },
+  keypad: { flexWrap: 'wrap', margin: -KEY_INSET },
   target: { width: '25%', padding: KEY_INSET },
   key: {
     height: MIN_TOUCH_TARGET,
