@@ -1,27 +1,24 @@
 """Invented clubs, players and games, created through the same services as real ones."""
 
 from dataclasses import replace
-from datetime import timedelta
 
 import httpx
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from dev.app import run_due_jobs
 from dev.clock import FrozenClock
 from dev.sample_data.activities import load_activities
-from dev.sample_data.bookings import load_bookings
+from dev.sample_data.bookings import load_bookings, load_cancelled_booking
 from dev.sample_data.chat import load_chat
 from dev.sample_data.clips import load_clips
 from dev.sample_data.clubs import load_clubs
 from dev.sample_data.context import SampleContext
 from dev.sample_data.games import load_games
+from dev.sample_data.notifications import prune_notifications
 from dev.sample_data.players import load_players
 from dev.sample_data.results import load_results
-from reva.notifications.models import Notification
 from reva.runtime import Runtime
 from reva.users.models import User
-
-UNREAD_NOTIFICATION_AGE = timedelta(hours=12)
 
 
 async def load_sample_data(runtime: Runtime, http_client: httpx.AsyncClient) -> None:
@@ -36,6 +33,7 @@ async def load_sample_data(runtime: Runtime, http_client: httpx.AsyncClient) -> 
             return
     for load_feature in (
         load_players,
+        load_cancelled_booking,
         load_bookings,
         load_results,
         load_games,
@@ -46,6 +44,4 @@ async def load_sample_data(runtime: Runtime, http_client: httpx.AsyncClient) -> 
         await load_feature(context)
         clock.set_time(now)
     await run_due_jobs(sample_runtime)
-    async with runtime.database.begin_transaction() as session:
-        is_old = Notification.created_at < now - UNREAD_NOTIFICATION_AGE
-        await session.execute(update(Notification).where(is_old).values(read_at=now))
+    await prune_notifications(context)

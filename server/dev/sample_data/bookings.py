@@ -8,12 +8,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.sample_data.context import SampleContext
 from dev.sample_data.payments import pay_with_card_form
 from reva.availability.models import CourtReservation
+from reva.bookings.changes.service import cancel_booking_by_club
 from reva.bookings.creation import create_booking
 from reva.bookings.lifecycle import lock_booking
 from reva.bookings.models import Visibility
 from reva.bookings.schemas import BookingRequest, UserInvitee
 from reva.checkout.schemas import PaymentRequest
 from reva.clubs.models import Club, Court, Slot
+from reva.payments.refunds import send_due_refunds
 
 DURATION_MIN = 90
 PRICE_AGOROT = 25_000
@@ -84,6 +86,18 @@ async def create_sample_booking(
             )
             await pay_with_card_form(context, user_id, payment)
     return booking_id
+
+
+async def load_cancelled_booking(context: SampleContext) -> None:
+    """Add a paid game that its club cancelled a few hours before the start, with its refunds."""
+    start = context.get_local_time(-5, "20:00")
+    booking_id = await create_sample_booking(context, "Yarkon Padel", start, ["Dana", "Noa"])
+    cancelled_at = start - timedelta(hours=4)
+    context.clock.set_time(cancelled_at)
+    async with context.runtime.database.begin_transaction() as session:
+        booking = await lock_booking(session, booking_id, cancelled_at)
+        await cancel_booking_by_club(session, booking, cancelled_at)
+    await send_due_refunds(context.runtime)
 
 
 async def load_bookings(context: SampleContext) -> None:
