@@ -85,7 +85,7 @@ test('removing a paid player leaves the organiser the previewed top-up', async (
   await findText('₪20.84 to add');
   await pressControl('Remove and split again');
 
-  expect(await findControl('Pay the difference · ₪20.84')).toBeOnTheScreen();
+  expect(await findControl('Pay my top-up · ₪20.84')).toBeOnTheScreen();
 });
 
 test('replacing a player by phone number offers the new seat’s link', async () => {

@@ -1,3 +1,4 @@
+import { findActivity, registerAndPay } from '../../dev/testServer/activities';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -35,6 +36,35 @@ test('a booking that was only seen in a list opens offline', async () => {
   await restartOffline(`/bookings/${booking.id}`);
 
   expect(await findText('₪0.00 of ₪250.00 paid')).toBeOnTheScreen();
+});
+
+test('statistics are readable offline without a visit to Me', async () => {
+  await waitUntilCached(device, 'levelTrend');
+
+  await restartOffline('/me');
+
+  expect(await screen.findByLabelText('Games: 0')).toBeOnTheScreen();
+});
+
+test('an open game is readable offline without a visit to Play', async () => {
+  await waitUntilCached(device, 'Nadav Stern');
+  await restartOffline('/play');
+
+  await pressControl('The Glass House');
+
+  expect(await findText('Gal Peretz')).toBeOnTheScreen();
+});
+
+test('a registration is readable offline without a visit to its class', async () => {
+  const activity = await findActivity(organiser, 'Bandeja and Smash Clinic');
+  await registerAndPay(organiser, activity);
+  act(() => device.pushReceiver.arrivals.emit());
+  await waitUntilCached(device, '"getActivity"');
+  await restartOffline('/bookings');
+
+  await pressControl(activity.title);
+
+  expect(await findText('You’re registered')).toBeOnTheScreen();
 });
 
 test('booking is enabled again on reconnect', async () => {

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCancellationQuote,
-  buildFailedRefundBreakdown,
+  buildRefundBreakdown,
   buildRefundLine,
 } from '../../../dev/fakeServer/fixtures/bookingChanges';
 import {
@@ -39,6 +39,10 @@ async function openBooking(overrides = {}) {
 function openAsGuest(ownShare) {
   const shares = [buildPaidShare(OMER), buildShare(NOA, ownShare)];
   return openBooking({ organiserId: OMER.id, invitationUrl: null, shares });
+}
+
+function setBreakdown(shareBreakdown) {
+  server.setResponse(`GET ${PATH}/breakdown`, { shares: [shareBreakdown] });
 }
 
 async function emitBookingUpdate() {
@@ -132,16 +136,27 @@ test.each([true, false])('links to replay clips only if hasReplay, given %s', as
 
 test('shows a failed refund on its seat', async () => {
   const share = buildShare(NOA, { state: 'refunded', dueAgorot: 0 });
-  server.setResponse(`GET ${PATH}/breakdown`, { shares: [buildFailedRefundBreakdown(share)] });
+  setBreakdown(buildRefundBreakdown(share, 'failed'));
 
   await openBooking({ state: 'cancelled', remainingAgorot: 0, shares: [share] });
 
   expect(await findSeat('You, ₪62.50, Refund failed')).toBeOnTheScreen();
 });
 
+test('updates a seat when its pending refund succeeds', async () => {
+  const share = buildShare(NOA, { state: 'refunded', dueAgorot: 0 });
+  setBreakdown(buildRefundBreakdown(share, 'pending'));
+  await openBooking({ state: 'cancelled', remainingAgorot: 0, shares: [share] });
+  await findSeat('You, ₪62.50, Refunding');
+
+  setBreakdown(buildRefundBreakdown(share, 'succeeded'));
+
+  expect(await findSeat('You, ₪62.50, Refunded')).toBeOnTheScreen();
+});
+
 test('lists a departed player’s failed refund as still owed', async () => {
-  const breakdown = buildFailedRefundBreakdown(buildShare(ELI, { state: 'refunded' }));
-  server.setResponse(`GET ${PATH}/breakdown`, { shares: [{ ...breakdown, hasDeparted: true }] });
+  const breakdown = buildRefundBreakdown(buildShare(ELI, { state: 'refunded' }), 'failed');
+  setBreakdown({ ...breakdown, hasDeparted: true });
   await openBooking();
 
   await pressControl('Details');
@@ -157,6 +172,49 @@ test('disables payment and cancellation while offline', async () => {
 
   expect(await findControl('Cover the rest')).toBeDisabled();
   expect(await findControl('Cancel booking')).toBeDisabled();
+});
+
+test('tells a guest the rule for leaving, apart from the organiser’s cancellation', async () => {
+  await openAsGuest();
+
+  expect(await findText('You can leave with a full refund until 24 hours')).toBeOnTheScreen();
+  expect(await findText('Only the organiser can cancel the game.')).toBeOnTheScreen();
+});
+
+describe('a friend who was invited by number', () => {
+  const invitationUrl = 'https://reva.test/invite/seat-token';
+  const invitee = buildShare(null, { seatState: 'invited', label: 'Guy', invitationUrl });
+  let device;
+
+  beforeEach(async () => {
+    device = await openBooking({ shares: [buildPaidShare(NOA), invitee] });
+  });
+
+  test('gets their seat’s link with one tap', async () => {
+    await pressControl('Send link to Guy');
+
+    expect(device.sharedTexts).toEqual([expect.stringContaining(invitationUrl)]);
+  });
+
+  test('is marked once the link was shared', async () => {
+    await pressControl('Send link to Guy');
+
+    expect(await findControl('Send again to Guy')).toBeOnTheScreen();
+  });
+
+  test('is offered by Share the game when no seat is open', async () => {
+    await pressControl('Share the game');
+
+    expect(await findControl('Close')).toBeOnTheScreen();
+    expect(device.sharedTexts).toEqual([]);
+  });
+
+  test('is not promised a notification by Remind', async () => {
+    await pressControl('Remind');
+
+    expect(await findText('get the reminder from you')).toBeOnTheScreen();
+    expect(queryText('They get a notification')).toBeNull();
+  });
 });
 
 describe('the preview of a change', () => {

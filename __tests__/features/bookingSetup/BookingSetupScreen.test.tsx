@@ -1,9 +1,10 @@
+import { waitUntilCached } from '../../support/cache';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { setBookingDraft, useBookingDraftStore } from '@/stores/bookingDraft';
 
-import { setSlotQuote } from '../../../dev/fakeServer/fixtures/bookings';
+import { setBookingLists, setSlotQuote } from '../../../dev/fakeServer/fixtures/bookings';
 import {
   buildBooking,
   buildClub,
@@ -16,7 +17,7 @@ import {
   OMER,
 } from '../../../dev/fakeServer/fixtures/core';
 import { createFakeServer, renderScreen } from '../../support/fakeServer';
-import { fillField, findControl, findText, pressControl } from '../../support/queries';
+import { fillField, findControl, findText, pressControl, queryText } from '../../support/queries';
 
 const SLOT = buildSlot();
 const QUOTE_ROUTE = `GET /slots/${SLOT.id}/quote`;
@@ -296,4 +297,17 @@ describe('confirmation', () => {
 
     expect(await findControl(CONFIRM_LABEL)).toBeDisabled();
   });
+});
+
+test.each([
+  ['2027-01-12T18:00:00Z', true],
+  ['2027-01-12T18:30:00Z', false],
+])('warns of another game at %s only if it overlaps the slot', async (start, isWarningExpected) => {
+  setBookingLists(server, { upcoming: [buildBooking({ slot: buildSlot({ start }) })] });
+
+  const device = await renderSetup();
+  await waitUntilCached(device, '"scope":"upcoming"');
+  await findControl(CONFIRM_LABEL);
+
+  expect(queryText('You have another game at this time') !== null).toBe(isWarningExpected);
 });

@@ -1,11 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { buildResult } from '../../../dev/fakeServer/fixtures/results';
+import { router } from 'expo-router';
+import { buildActivity, buildRegistration } from '../../../dev/fakeServer/fixtures/activities';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildGuestBooking,
   setBookingLists,
   setSlotQuote,
 } from '../../../dev/fakeServer/fixtures/bookings';
-import { buildBooking, buildId, buildSlot, OMER } from '../../../dev/fakeServer/fixtures/core';
+import { buildBooking, buildId, buildPage, buildSlot, OMER } from '../../../dev/fakeServer/fixtures/core';
 import { waitUntilCached } from '../../support/cache';
 import { createFakeServer, renderScreen } from '../../support/fakeServer';
 import { findControl, findText, matchText, pressControl, queryText } from '../../support/queries';
@@ -132,5 +135,74 @@ describe('book again', () => {
     await pressControl('Book again');
 
     expect(await findText('This service is unavailable')).toBeOnTheScreen();
+  });
+});
+
+test('lists the user’s upcoming classes', async () => {
+  const activity = buildActivity({ registration: buildRegistration() });
+  server.setResponse('GET /me/activities', buildPage([activity]));
+
+  await renderHome({});
+
+  expect(await findText(activity.title)).toBeOnTheScreen();
+});
+
+describe('a push that arrives while another screen is open', () => {
+  let initialRequestCount;
+
+  function countHomeRequests() {
+    return server.listRequests('GET /results').length;
+  }
+
+  beforeEach(async () => {
+    server.setResponse('GET /results', buildPage([]));
+    const device = await renderHome({});
+    await waitUntilCached(device, '"scope":"awaiting_review"');
+    initialRequestCount = countHomeRequests();
+    await pressControl('My bookings');
+    await findControl('Upcoming', 'radio');
+    setBookingLists(server, { upcoming: [buildBookingOnDay(10)] });
+    act(() => device.pushReceiver.arrivals.emit());
+    await findText('Yarkon Padel');
+  });
+
+  test('does not refetch Home', () => {
+    expect(countHomeRequests()).toBe(initialRequestCount);
+  });
+
+  test('refetches Home on the return to it', async () => {
+    act(() => router.back());
+
+    await waitFor(() => expect(countHomeRequests()).toBe(initialRequestCount + 1));
+  });
+});
+
+describe('a game that the user organised this week', () => {
+  function renderWithResult(result) {
+    server.setResponse(`GET /bookings/${PLAYED_BOOKING.id}/result`, { result });
+    server.setResponse(`GET /bookings/${PLAYED_BOOKING.id}`, PLAYED_BOOKING);
+    return renderHome({ past: [PLAYED_BOOKING] });
+  }
+
+  test('leads to Score entry while it has no score', async () => {
+    await renderWithResult(null);
+
+    await pressControl('Enter the score');
+
+    expect(await findControl('Submit for confirmation')).toBeOnTheScreen();
+  });
+
+  test('asks for the score again after a dispute', async () => {
+    await renderWithResult(buildResult({ state: 'disputed' }));
+
+    expect(await findControl('Enter the score again')).toBeOnTheScreen();
+  });
+
+  test('asks for nothing once it has a score', async () => {
+    const device = await renderWithResult(buildResult());
+
+    await waitUntilCached(device, 'getBookingResult');
+
+    expect(queryText('Enter the score')).toBeNull();
   });
 });

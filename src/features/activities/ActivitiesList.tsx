@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import type { ReactElement } from 'react';
 
 import { listActivitiesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -46,7 +46,7 @@ export function ActivitiesList({ clubId }: { clubId?: string }): ReactElement {
   const setFilters = (value: ActivityFilters): void =>
     useFilterStore.setState({ [listKey]: value });
   const level = useProfile().data?.level;
-  const query = useInfiniteQuery({
+  const query = useScreenInfiniteQuery({
     ...listActivitiesInfiniteOptions({
       query: {
         clubId,

@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -17,7 +17,7 @@ import { formatTime } from '@/utils/time';
 
 import { ActivityStatusPill } from './ActivityStatusPill';
 
-const PAGE_SIZE = 3;
+export const REGISTRATION_PAGE_SIZE = 3;
 
 function RegistrationRow({ activity }: { activity: Activity }): ReactElement {
   return (
@@ -39,8 +39,8 @@ function RegistrationRow({ activity }: { activity: Activity }): ReactElement {
 
 /** The user's classes and tournaments. Renders nothing while there are none to show. */
 export function RegistrationsSection({ scope }: { scope: RegistrationScope }): ReactElement | null {
-  const query = useInfiniteQuery({
-    ...listRegisteredActivitiesInfiniteOptions({ query: { scope, limit: PAGE_SIZE } }),
+  const query = useScreenInfiniteQuery({
+    ...listRegisteredActivitiesInfiniteOptions({ query: { scope, limit: REGISTRATION_PAGE_SIZE } }),
     ...CURSOR_PAGINATION,
   });
   const activities = query.data ? flattenPages(query.data) : [];

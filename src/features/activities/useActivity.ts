@@ -1,4 +1,5 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { type UseQueryResult } from '@tanstack/react-query';
 
 import type { ActivityDetail } from '@/api/generated';
 import { getActivityOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -6,7 +7,7 @@ import { getActivityOptions } from '@/api/generated/@tanstack/react-query.gen';
 export const ACTIVITY_POLL_INTERVAL_MS = 15_000;
 
 export function useActivity(id: string): UseQueryResult<ActivityDetail> {
-  return useQuery({
+  return useScreenQuery({
     ...getActivityOptions({ path: { id } }),
     refetchInterval: ACTIVITY_POLL_INTERVAL_MS,
   });

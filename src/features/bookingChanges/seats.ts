@@ -18,6 +18,11 @@ export function hasOpenSeat(booking: Booking): boolean {
   return booking.shares.some((share) => share.seatState === 'open');
 }
 
+/** Returns the unanswered invitations by phone number, whose labels only the organiser receives. */
+export function listPhoneInvitations(booking: Booking): Share[] {
+  return booking.shares.filter((share) => share.label);
+}
+
 /** Returns how many more players the court can take. */
 export function countVacancies(booking: Booking): number {
   return MAX_SEATS - booking.shares.filter((share) => share.seatState !== 'open').length;

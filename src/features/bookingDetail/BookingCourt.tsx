@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { listRefundStates, useBreakdown } from './useBreakdown';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Booking, BookingBreakdown, Share } from '@/api/generated';
-import { getBookingBreakdownOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { type CourtSeat, CourtSeats } from '@/components/CourtSeats';
 import { isUpcoming } from '@/features/bookingChanges/seats';
 import type { OpenStep } from '@/features/bookingChanges/steps';
@@ -15,8 +14,8 @@ import { useUserId } from '@/stores/session';
 /** A share is `refunded` as soon as a refund is owed, even one that is partial or later fails. */
 function describeIncompleteRefund(share: Share, breakdown?: BookingBreakdown): string | undefined {
   if (share.state !== 'refunded') return undefined;
-  const charges = breakdown?.shares.find((item) => item.share.id === share.id)?.charges ?? [];
-  const refundStates = charges.flatMap(({ refunds }) => refunds.map(({ state }) => state));
+  const shareBreakdown = breakdown?.shares.find((item) => item.share.id === share.id);
+  const refundStates = shareBreakdown ? listRefundStates(shareBreakdown) : [];
   if (refundStates.includes('failed')) return t('bookingDetail.seatRefund.failed');
   if (refundStates.includes('pending')) return t('bookingDetail.seatRefund.pending');
   return share.paidAgorot > 0 ? t('bookingDetail.seatRefund.partial') : undefined;
@@ -32,10 +31,8 @@ export function BookingCourt({
 }): ReactElement {
   const userId = useUserId();
   const canManage = isUpcoming(booking, useServerTime()) && booking.organiserId === userId;
-  const { data: breakdown } = useQuery({
-    ...getBookingBreakdownOptions({ path: { id: booking.id } }),
-    enabled: booking.shares.some((share) => share.state === 'refunded'),
-  });
+  const hasRefunds = booking.shares.some((share) => share.state === 'refunded');
+  const { data: breakdown } = useBreakdown(booking.id, hasRefunds);
 
   function buildSeat(share: Share): CourtSeat {
     const seat = buildCourtSeat(share, userId);

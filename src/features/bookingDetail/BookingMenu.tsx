@@ -1,3 +1,4 @@
+import { RefundTerms } from '@/features/bookings/RefundTerms';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -7,7 +8,6 @@ import { ListRow } from '@/components/ListRow';
 import { isClosed, isUpcoming } from '@/features/bookingChanges/seats';
 import type { OpenStep } from '@/features/bookingChanges/steps';
 import { VISIBILITY_ICONS } from '@/features/bookingChanges/VisibilityStep';
-import { CancellationPolicy } from '@/features/bookings/CancellationPolicy';
 import { findOwnShare } from '@/features/bookings/shares';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerTime } from '@/hooks/useServerTime';
@@ -37,14 +37,6 @@ export function BookingMenu({ booking, onOpenStep }: BookingMenuProps): ReactEle
   return (
     <>
       <ListCard>
-        {isChangeable && booking.shares.some((share) => share.label) && (
-          <ListRow
-            icon="link"
-            title={t('bookingChanges.links.title')}
-            subtitle={t('bookingChanges.links.hint')}
-            onPress={() => onOpenStep({ type: 'links' })}
-          />
-        )}
         {club.hasReplay && !isClosed(booking) && (
           <ListRow
             icon="videocam"
@@ -80,7 +72,7 @@ export function BookingMenu({ booking, onOpenStep }: BookingMenuProps): ReactEle
           />
         )}
       </ListCard>
-      {isChangeable && <CancellationPolicy terms={booking} />}
+      {isChangeable && <RefundTerms booking={booking} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { InvitationLinksSection } from './InvitationLinksSection';
 import { type ReactElement, useState } from 'react';
 
 import type { Booking } from '@/api/generated';
@@ -53,6 +54,7 @@ export function BookingOverview({ booking, onRefresh }: BookingOverviewProps): R
       <ScrollContent onRefresh={onRefresh}>
         <BookingHeading booking={booking} />
         <StateNotice booking={booking} />
+        <InvitationLinksSection booking={booking} />
         <BookingResultSection booking={booking} />
         {booking.state === 'played' && <SectionHeader title={t('bookingChanges.players.title')} />}
         <BookingCourt booking={booking} onOpenStep={setStep} />

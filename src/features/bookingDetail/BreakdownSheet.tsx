@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { useBreakdown } from './useBreakdown';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Booking, Refund, ShareBreakdown } from '@/api/generated';
-import { getBookingBreakdownOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { ListCard } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
@@ -103,7 +102,7 @@ export function BreakdownSheet({
   booking: Booking;
   onClose: () => void;
 }): ReactElement {
-  const query = useQuery(getBookingBreakdownOptions({ path: { id: booking.id } }));
+  const query = useBreakdown(booking.id);
   return (
     <Sheet title={t('bookingDetail.breakdown.title')} onClose={onClose}>
       <ListCard>

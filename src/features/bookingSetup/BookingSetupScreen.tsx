@@ -1,3 +1,4 @@
+import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -70,6 +71,7 @@ export function BookingSetupScreen(): ReactElement {
             <>
               <ScrollContent>
                 <SlotSummaryCard terms={quote} />
+<ScheduleConflictNotice period={quote.slot} />
                 <PlayersSection form={form} quote={quote} submission={submission} />
                 <VisibilitySection form={form} />
                 <Hint

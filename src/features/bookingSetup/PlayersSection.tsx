@@ -80,11 +80,12 @@ export function PlayersSection({ form, quote, submission }: PlayersSectionProps)
       };
     }
     const isInvalid = inviteeIndex === submission.invalidInviteeIndex;
+    const deliveryKey = invitee.player ? 'bookingSetup.getsInvite' : 'bookingSetup.getsLink';
     return {
       amountAgorot,
       title: formatInviteeName(invitee),
       avatarName: invitee.name,
-      status: t(isInvalid ? 'bookingSetup.checkNumber' : 'bookingSetup.getsInvite'),
+      status: t(isInvalid ? 'bookingSetup.checkNumber' : deliveryKey),
       statusIcon: isInvalid ? 'alert-circle' : undefined,
       onPress: () => setEditedIndex(inviteeIndex),
     };

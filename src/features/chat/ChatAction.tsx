@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -8,7 +8,8 @@ import { t } from '@/i18n';
 
 /** The screen that shows it keeps the count live, by invalidating the `chat` tag on an event. */
 export function ChatAction({ bookingId }: { bookingId: string }): ReactElement {
-  const count = useQuery(getChatSummaryOptions({ path: { id: bookingId } })).data?.unreadCount ?? 0;
+  const count =
+    useScreenQuery(getChatSummaryOptions({ path: { id: bookingId } })).data?.unreadCount ?? 0;
   return (
     <QuickAction
       icon="chatbubbles"

@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -38,7 +38,7 @@ function NoClips({ isOneGame }: { isOneGame: boolean }): ReactElement {
 
 export function MyMovesScreen(): ReactElement {
   const { bookingId } = useLocalSearchParams<{ bookingId?: string }>();
-  const query = useInfiniteQuery({
+  const query = useScreenInfiniteQuery({
     ...listClipsInfiniteOptions({ query: { bookingId } }),
     ...CURSOR_PAGINATION,
   });

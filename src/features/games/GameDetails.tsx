@@ -1,3 +1,4 @@
+import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -42,6 +43,7 @@ export function GameDetails({ game }: { game: Booking }): ReactElement {
   return (
     <>
       <SlotSummaryCard terms={game} isPriceHidden />
+<ScheduleConflictNotice period={game.slot} bookingId={game.id} />
       <Row isWrapping justify="space-between">
         <Text role="heading" variant="heading">
           {t('common.level', { level: formatLevelRange(game.levelMin, game.levelMax) })}
@@ -73,7 +75,7 @@ export function GameDetails({ game }: { game: Booking }): ReactElement {
             : t('games.detail.confirmedHint')
         }
       />
-      <Hint icon="arrow-undo-outline" message={t('games.detail.leaveHint')} />
+      <Hint icon="arrow-undo-outline" message={t('bookingSetup.policy.leave')} />
     </>
   );
 }

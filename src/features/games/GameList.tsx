@@ -1,8 +1,5 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
+import { type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useCallback, useState } from 'react';
 import type { ViewToken } from 'react-native';
 
@@ -25,7 +22,7 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 10, minimumViewTime: 4
 type GamesQuery = UseInfiniteQueryResult<InfiniteData<ListGamesResponse>>;
 
 export function useGames(filters: ListGamesData['query'], isEnabled = true): GamesQuery {
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     ...listGamesInfiniteOptions({ query: filters }),
     ...CURSOR_PAGINATION,
     enabled: isEnabled,

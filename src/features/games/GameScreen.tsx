@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { useBookingFromLists } from '@/features/bookings/useBookingFromLists';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -56,7 +57,8 @@ function GameFooter({ game }: { game: Booking }): ReactElement {
 
 export function GameScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(getGameOptions({ path: { bookingId: id } }));
+  useBookingFromLists('games', id);
+  const query = useScreenQuery(getGameOptions({ path: { bookingId: id } }));
   const skeleton = (
     <>
       <ListSkeleton rowCount={1} />

@@ -1,4 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -53,7 +54,7 @@ function NearbyGameCard({ game, width }: { game: Booking; width: number }): Reac
 export function NearbyGamesSection(): ReactElement | null {
   const contentWidth = useWindowDimensions().width - 2 * Spacing.lg;
   const { data: clubIds = [] } = useClubIdsInRange(NEARBY_RADIUS_KM);
-  const { data, refetch } = useQuery({
+  const { data, refetch } = useScreenQuery({
     ...listGamesOptions({ query: { clubId: clubIds, isJoinable: true, limit: MAX_CLUB_SOCKETS } }),
     enabled: clubIds.length > 0,
     placeholderData: keepPreviousData,

@@ -56,7 +56,7 @@ export function PlayScreen(): ReactElement {
   // The API reads an empty list of clubs as every club.
   const canListGames = filters.maxDistanceKm === null || Boolean(clubIdsQuery.data?.length);
   const gamesQuery = useGames(
-    { ...filters.levelRange, date: filters.date, clubId: clubIdsQuery.data },
+    { ...filters.levelRange, date: filters.date ?? undefined, clubId: clubIdsQuery.data },
     isGamesSection && canListGames,
   );
   const isFiltered = Object.values(filters).some(Boolean);

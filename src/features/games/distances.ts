@@ -1,4 +1,5 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { type UseQueryResult } from '@tanstack/react-query';
 
 import type { ClubSummary, Coordinates } from '@/api/generated';
 import { listClubsOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -22,7 +23,7 @@ function listClubIdsInRange(clubs: ClubSummary[], origin: Coordinates, radiusKm:
 /** The data stays undefined while `radiusKm` is null or the user's position is unknown. */
 export function useClubIdsInRange(radiusKm: number | null): UseQueryResult<string[] | undefined> {
   const { origin } = useOrigin();
-  return useQuery({
+  return useScreenQuery({
     ...listClubsOptions(),
     enabled: radiusKm !== null,
     select: ({ items }) =>

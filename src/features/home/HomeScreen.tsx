@@ -1,4 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { ScoreReminders } from '@/features/results/ScoreReminders';
+import { RegistrationsSection } from '@/features/activities/RegistrationsSection';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { listBookingsOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -45,8 +48,9 @@ export function HomeScreen(): ReactElement {
   const queryClient = useQueryClient();
   const now = useServerTime();
   const upcomingQuery = useBookingList('upcoming');
-  const lastGame = useBookingList('past').data?.find(({ state }) => state === 'played');
-  const unpaidQuery = useQuery(listBookingsOptions({ query: { scope: 'unpaid' } }));
+  const playedGames = useBookingList('past').data?.filter(({ state }) => state === 'played') ?? [];
+  const [lastGame] = playedGames;
+  const unpaidQuery = useScreenQuery(listBookingsOptions({ query: { scope: 'unpaid' } }));
   return (
     <Screen
       header={<Header title={<Logo />} start={null} end={<NotificationBell />} />}
@@ -64,7 +68,9 @@ export function HomeScreen(): ReactElement {
               <UnpaidShareBanners bookings={unpaidQuery.data?.items ?? []} now={now} />
               <HomeQuickActions />
               <ComingUpSection bookings={laterGames} />
-              <ResultRequests />
+              <ScoreReminders playedGames={playedGames} now={now} />
+<ResultRequests />
+              <RegistrationsSection scope="upcoming" />
               {lastGame && <BookAgainSection booking={lastGame} />}
               <NearbyGamesSection />
             </ScrollContent>

@@ -1,3 +1,5 @@
+import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
+import { RefundTerms } from '@/features/bookings/RefundTerms';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +10,6 @@ import { Row } from '@/components/Layout';
 import { Hint, Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { Spacing } from '@/constants/theme';
-import { CancellationPolicy } from '@/features/bookings/CancellationPolicy';
 import { buildCourtSeat } from '@/features/bookings/shares';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
 import { useProfile } from '@/hooks/useProfile';
@@ -72,6 +73,7 @@ export function InvitationDetails({ invitation }: { invitation: Invitation }): R
         />
       )}
       <SlotSummaryCard terms={booking} />
+{!outcome && <ScheduleConflictNotice period={booking.slot} bookingId={booking.id} />}
       <CourtSeats seats={booking.shares.map(buildSeat)} />
       {!outcome && (
         <>
@@ -83,7 +85,7 @@ export function InvitationDetails({ invitation }: { invitation: Invitation }): R
           ) : (
             <Hint icon="shield-checkmark-outline" message={t('invitation.courtSecured')} />
           )}
-          <CancellationPolicy terms={booking} />
+          <RefundTerms booking={booking} />
         </>
       )}
     </>

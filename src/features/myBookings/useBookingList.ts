@@ -1,4 +1,5 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
+import { type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import type { Booking } from '@/api/generated';
 import { listBookingsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -10,7 +11,7 @@ export type ListScope = (typeof LIST_SCOPES)[number];
 
 /** Home shares these queries with My bookings, which is then readable offline without a visit. */
 export function useBookingList(scope: ListScope): UseInfiniteQueryResult<Booking[]> {
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     ...listBookingsInfiniteOptions({ query: { scope } }),
     ...CURSOR_PAGINATION,
     select: flattenPages,

@@ -1,4 +1,5 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import {
@@ -51,7 +52,10 @@ function InboxHeader({ unreadCount }: { unreadCount: number }): ReactElement {
 }
 
 export function InboxScreen(): ReactElement {
-  const query = useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...CURSOR_PAGINATION });
+  const query = useScreenInfiniteQuery({
+    ...listNotificationsInfiniteOptions(),
+    ...CURSOR_PAGINATION,
+  });
   const openNotification = useOpenNotification();
   return (
     <Screen header={<Header title={t('notifications.title')} />} updatedAt={query.dataUpdatedAt}>

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import { MINUTE_MS } from '@/utils/time';
 
 export function NotificationBell(): ReactElement {
-  const { data: unreadCount = 0 } = useQuery({
+  const { data: unreadCount = 0 } = useScreenQuery({
     ...listNotificationsOptions({ query: { limit: 1 } }),
     select: (page) => page.unreadCount,
     // Keeps the badge current on a device that receives no pushes.

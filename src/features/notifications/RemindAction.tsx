@@ -37,7 +37,10 @@ export function RemindAction({ booking }: { booking: Booking }): ReactElement | 
                   <ReminderRow key={share.id} booking={booking} share={share} />
                 ))}
               </ListCard>
-              <Hint icon="time-outline" message={t('notifications.remind.hint')} />
+              {dueShares.some((share) => share.userId) && (
+<Hint icon="time-outline" message={t('notifications.remind.hint')} />)}
+{dueShares.some((share) => !share.userId) && (
+<Hint icon="link-outline" message={t('notifications.remind.shareHint')} />)}
             </>
           )}
         </Sheet>

@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -42,7 +42,7 @@ function AvailabilityPrompt(): ReactElement {
 export function MatchesScreen(): ReactElement {
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('suggested');
   const isSuggested = section === 'suggested';
-  const query = useInfiniteQuery({
+  const query = useScreenInfiniteQuery({
     ...(isSuggested ? listPartnersInfiniteOptions() : listSavedPartnersInfiniteOptions()),
     ...CURSOR_PAGINATION,
   });

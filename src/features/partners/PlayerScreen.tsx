@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -76,7 +76,7 @@ export function PlayerScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isOwn = id === useUserId();
   const [isModerationOpen, setIsModerationOpen] = useState(false);
-  const query = useQuery(getPlayerProfileOptions({ path: { id } }));
+  const query = useScreenQuery(getPlayerProfileOptions({ path: { id } }));
   const moderationButton = query.data && !isOwn && (
     <IconButton
       icon="ellipsis-horizontal"

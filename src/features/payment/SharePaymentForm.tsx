@@ -1,10 +1,11 @@
+import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
+import { RefundTerms } from '@/features/bookings/RefundTerms';
 import type { ReactElement } from 'react';
 
 import type { Booking, Share } from '@/api/generated';
 import { EmptyState } from '@/components/EmptyState';
 import { HoldNotice } from '@/components/HoldNotice';
 import { Notice } from '@/components/Notice';
-import { CancellationPolicy } from '@/features/bookings/CancellationPolicy';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
@@ -80,7 +81,7 @@ export function SharePaymentForm({
       payable={{ shareId: share.id, payRemainingBalance: isCover }}
       amountAgorot={dueAgorot}
       amountLabel={t(`payment.purpose.${purpose}`)}
-      hints={purpose !== 'repayment' && <CancellationPolicy terms={booking} />}
+      hints={purpose !== 'repayment' && <RefundTerms booking={booking} />}
       unavailableState={unavailableState}
       successMessage={getSuccessMessage(booking)}
       onPaid={onLeave}
@@ -95,6 +96,7 @@ export function SharePaymentForm({
         />
       )}
       <SlotSummaryCard terms={booking} />
+{share.claimExpiresAt && <ScheduleConflictNotice period={booking.slot} bookingId={booking.id} />}
       <ShareBreakdown booking={booking} share={share} isCover={isCover} dueAgorot={dueAgorot} />
     </PaymentForm>
   );

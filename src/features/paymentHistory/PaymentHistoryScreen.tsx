@@ -1,4 +1,5 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/useScreenQuery';
+import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -59,8 +60,8 @@ function EmptyHistory({ filter }: { filter: PaymentFilter }): ReactElement {
 export function PaymentHistoryScreen(): ReactElement {
   const [filter, setFilter] = useState<PaymentFilter>('all');
   const [openPaymentId, setOpenPaymentId] = useState<string | null>(null);
-  const summary = useQuery(getPaymentSummaryOptions());
-  const query = useInfiniteQuery({
+  const summary = useScreenQuery(getPaymentSummaryOptions());
+  const query = useScreenInfiniteQuery({
     ...listPaymentsInfiniteOptions({ query: { kind: filter } }),
     ...CURSOR_PAGINATION,
     // The timeline filters these pages until the new ones arrive, so filters also work offline.

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { ReactElement } from 'react';
 
 import { listResultsOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -11,7 +11,7 @@ const MAX_REQUEST_COUNT = 3;
 
 /** The latest results that wait for the user's confirmation. */
 export function ResultRequests(): ReactElement | null {
-  const { data } = useQuery(
+  const { data } = useScreenQuery(
     listResultsOptions({ query: { scope: 'awaiting_review', limit: MAX_REQUEST_COUNT } }),
   );
   if (!data?.items.length) return null;

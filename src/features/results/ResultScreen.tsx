@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -104,7 +104,7 @@ function ResultFooter({ result }: { result: Result }): ReactElement | null {
 }
 
 export function ResultDetail({ resultId }: { resultId: string }): ReactElement {
-  const query = useQuery(getResultOptions({ path: { id: resultId } }));
+  const query = useScreenQuery(getResultOptions({ path: { id: resultId } }));
   return (
     <Screen header={<Header title={t('results.title')} />} updatedAt={query.dataUpdatedAt}>
       <QueryState query={query} skeleton={<ResultSkeleton />}>

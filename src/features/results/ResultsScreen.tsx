@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import type { ReactElement } from 'react';
 
 import type { Result } from '@/api/generated';
@@ -30,7 +30,7 @@ function ResultListItem({ result, previous }: { result: Result; previous?: Resul
 }
 
 export function ResultsScreen(): ReactElement {
-  const query = useInfiniteQuery({
+  const query = useScreenInfiniteQuery({
     ...listResultsInfiniteOptions(),
     ...CURSOR_PAGINATION,
     select: flattenPages<Result>,

@@ -1,4 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -64,7 +65,7 @@ function DeleteAlertButton({ alert }: { alert: SlotAlert }): ReactElement {
 }
 
 export function SlotAlertsScreen(): ReactElement {
-  const query = useQuery(listSlotAlertsOptions());
+  const query = useScreenQuery(listSlotAlertsOptions());
   return (
     <Screen header={<Header title={t('slotAlerts.title')} />} updatedAt={query.dataUpdatedAt}>
       <QueryState query={query} skeleton={<ListSkeleton rowCount={3} />}>

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Profile } from '@/api/generated';
@@ -61,8 +61,7 @@ function ProfileSummary({ profile }: { profile: Profile }): ReactElement {
 
 export function MeScreen(): ReactElement {
   const profileQuery = useProfile();
-  // A tab stays mounted. Subscribing again on each visit refreshes stale statistics.
-  const statsQuery = useQuery({ ...getStatsOptions(), subscribed: useIsFocused() });
+  const statsQuery = useScreenQuery(getStatsOptions());
   const settingsButton = (
     <IconButton
       icon="settings-outline"

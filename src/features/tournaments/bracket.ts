@@ -1,4 +1,5 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { type UseQueryResult } from '@tanstack/react-query';
 
 import type { Bracket, BracketMatch, BracketPair } from '@/api/generated';
 import { getBracketOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -7,7 +8,7 @@ import { t } from '@/i18n';
 import { formatFirstName } from '@/utils/text';
 
 export function useBracket(activityId: string): UseQueryResult<Bracket> {
-  return useQuery({
+  return useScreenQuery({
     ...getBracketOptions({ path: { id: activityId } }),
     refetchInterval: ({ state }) =>
       state.data?.championPairId ? false : ACTIVITY_POLL_INTERVAL_MS,

@@ -27,10 +27,11 @@ export const bookingChanges = {
   },
   links: {
     title: 'Send invitation links',
-    hint: 'For players you invited by number',
-    message: 'Anyone who isn’t on Reva yet needs their personal link from you.',
+    message: 'We don’t text your friends. Anyone who isn’t on Reva yet needs their link from you.',
     send: 'Send link',
     sendTo: 'Send link to {{name}}',
+    sendAgain: 'Send again',
+    sendAgainTo: 'Send again to {{name}}',
   },
   sharing: {
     summary: 'Padel at {{club}}, {{court}}, on {{date}} at {{time}}.',

@@ -6,7 +6,7 @@ export const bookingDetail = {
   progress: '{{paid}} of {{price}} paid',
   details: 'Details',
   payShare: 'Pay my share · {{amount}}',
-  payTopUp: 'Pay the difference · {{amount}}',
+  payTopUp: 'Pay my top-up · {{amount}}',
   hold: { title: 'Held until {{deadline}}', message: 'Confirmed once everyone has paid' },
   claim: {
     title: 'We’re holding your seat',
@@ -65,7 +65,7 @@ export const bookingDetail = {
       failed: 'Refund failed, still owed',
     },
     reason: {
-      hold_expired: 'Hold ended',
+      hold_expired: 'Not everyone paid in time',
       cancelled: 'Booking cancelled',
       cancelled_by_club: 'Cancelled by the club',
       player_removed: 'Removed from the game',

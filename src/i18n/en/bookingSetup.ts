@@ -3,6 +3,7 @@ export const bookingSetup = {
   playerCount: '{{playerCount}} players',
   payNow: 'Pay now',
   getsInvite: 'Gets an invite',
+  getsLink: 'You send a link',
   addPlayer: 'Add a player',
   checkNumber: 'Fix number',
   editInvitee: 'Edit player',
@@ -61,5 +62,8 @@ export const bookingSetup = {
     untilStart: '{{percent}}% back until the start.',
     noRefundAfter: 'No refund after that.',
     noLateRefund: 'No refund in the last 24 hours.',
+    leave:
+      'You can leave with a full refund until 24 hours before the start, or until 2 hours before if the game hasn’t been confirmed yet.',
+    byOrganiser: 'Only the organiser can cancel the game. {{terms}}',
   },
 };

@@ -79,7 +79,6 @@ export const clubs = {
   },
   about: {
     phone: 'Phone',
-    courts: 'Courts',
     replay: 'Courts have replay cameras. Your clips appear in My moves after the game.',
     policy: 'Cancellation policy',
     photos: 'Photos',

@@ -4,7 +4,7 @@ export const games = {
   join: 'Join game',
   joinFor: 'Join game · {{amount}}',
   pay: 'Pay {{amount}}',
-  viewBooking: 'View booking',
+  viewBooking: 'View the game',
   yourShare: 'Your share',
   joined: 'You’re playing',
   levelMismatch: 'This game is for levels {{range}}.\nYour level is {{level}}.',
@@ -29,13 +29,10 @@ export const games = {
   detail: {
     title: 'Open game',
     organiser: 'Organiser',
-    claimHint: 'We keep your seat for 10 minutes while you pay.',
+    claimHint: 'We hold your seat for 10 minutes while you pay.',
     confirmedHint: 'The court is paid for, so this game is on.',
     pendingHint:
       'The game is on once the court is fully paid. If it isn’t by {{deadline}}, you get your money back.',
-    leaveHint:
-      'You can leave with a full refund until 24 hours before the start, or until 2 hours before if the game hasn’t been confirmed yet.',
     shareMessage: 'Padel at {{club}}, {{time}}, for levels {{range}}. Join on Reva: {{url}}',
   },
-  errors: {},
 };

@@ -32,5 +32,4 @@ export const moderation = {
   unblocked: 'You unblocked {{name}}',
   noBlocksTitle: 'You haven’t blocked anyone',
   noBlocksMessage: 'You can block or report someone from their player page or from a chat message.',
-  errors: {},
 };

@@ -5,6 +5,7 @@ export const myBookings = {
   noOtherPlayers: 'No other players',
   paidCount: '{{paid}} of {{total}} paid',
   invited: 'Invited',
+  conflict: 'You have another game at this time',
   emptyTitle: 'Book your first court',
   noUpcomingTitle: 'No games coming up',
   emptyMessage: 'Pick a club and a time, invite your friends, and pay only your own share.',

@@ -18,6 +18,7 @@ export const notifications = {
     action: 'Remind',
     title: 'Remind to pay',
     hint: 'They get a notification with the amount that is due, at most once an hour.',
+    shareHint: 'Players you invited by number get the reminder from you, with their link.',
     due: '{{amount}} to pay',
     remindPlayer: 'Remind {{name}}',
     sent: 'Sent',

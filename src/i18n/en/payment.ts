@@ -81,7 +81,7 @@ export const payment = {
     nothingDue: { title: 'Nothing left to pay', message: 'You’re all settled for this game.' },
     closed: {
       title: 'This booking has ended',
-      message: 'It was cancelled or its hold ran out, so there is nothing to pay.',
+      message: 'It was cancelled or its hold ended, so there is nothing to pay.',
     },
     seatLost: {
       title: 'Your seat is no longer held',

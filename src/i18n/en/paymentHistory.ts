@@ -58,5 +58,4 @@ export const paymentHistory = {
     keep: 'Keep card',
     deleted: 'Card deleted',
   },
-  errors: {},
 };

@@ -6,5 +6,4 @@ export const rebooking = {
   noNearbyTimes: '{{club}} has no free court for {{time}}, or close to it.',
   courtPrice: '{{price}} for the court',
   allTimes: 'See all times',
-  errors: {},
 };

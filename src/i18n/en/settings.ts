@@ -57,7 +57,7 @@ export const settings = {
         none: 'The other players’ {{paid}} is not refunded.',
       },
     },
-    waitForHold: 'If the hold runs out instead ({{deadline}}), everyone is refunded in full.',
+    waitForHold: 'If the hold ends instead ({{deadline}}), everyone is refunded in full.',
     totalRefund: 'Back to your card',
     totalUnrefunded: 'Not refunded',
     data: 'Your data',

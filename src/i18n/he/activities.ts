@@ -39,7 +39,7 @@ export const activities: Translation<typeof english> = {
   levelMismatch: 'מיועד לרמות {{range}}. הרמה שלך היא {{level}}.',
   deadline: 'סגירת ההרשמה: {{deadline}}',
   deadlineHint: 'אז נערכת ההגרלה, ואחריה אי אפשר לבטל.',
-  shareMessage: '{{title}}, {{club}}, {{date}} בשעה {{time}}. כל הפרטים ברבע: {{url}}',
+  shareMessage: '{{title}}, {{club}}, {{date}} בשעה {{time}}. כל הפרטים באפליקציית רבע: {{url}}',
   refundIssued: 'ההחזר שלך: {{amount}}. אפשר לעקוב אחריו במסך התשלומים.',
   cancellationReason: {
     cancelled: 'ביטלת את ההרשמה',

@@ -30,14 +30,15 @@ export const bookingChanges: Translation<typeof english> = {
   },
   links: {
     title: 'שליחת קישורי הזמנה',
-    hint: 'למי שהזמנת לפי מספר טלפון',
-    message: 'מי שעדיין לא ברבע צריכים לקבל ממך את הקישור האישי שלהם.',
+    message: 'אנחנו לא שולחים מסרונים לחברים. מי שעוד לא ברבע צריכים לקבל את הקישור ממך.',
     send: 'שליחת קישור',
     sendTo: 'שליחת קישור אל {{name}}',
+    sendAgain: 'לשלוח שוב',
+    sendAgainTo: 'לשלוח שוב אל {{name}}',
   },
   sharing: {
     summary: 'פאדל: {{club}}, {{court}}, {{date}} בשעה {{time}}.',
-    invitation: '{{summary}} מצטרפים ומשלמים ברבע:\n{{url}}',
+    invitation: '{{summary}} מצטרפים ומשלמים באפליקציית רבע:\n{{url}}',
     failed: 'לא הצלחנו לפתוח את השיתוף בטלפון הזה.',
   },
   visibility: {
@@ -82,11 +83,11 @@ export const bookingChanges: Translation<typeof english> = {
     done: 'עזבת את המשחק',
   },
   cancel: {
-    action: 'ביטול ההזמנה',
-    title: 'לבטל את ההזמנה?',
+    action: 'ביטול הזמנת המגרש',
+    title: 'לבטל את הזמנת המגרש?',
     confirm: 'ביטול לכולם',
     dismiss: 'להשאיר את ההזמנה',
-    done: 'ההזמנה בוטלה',
+    done: 'הזמנת המגרש בוטלה',
   },
   removeSeatTitle: 'להסיר את המקום הפנוי?',
   replaceInstead: 'להחליף את {{name}} באותה חלוקה',

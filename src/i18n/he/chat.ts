@@ -7,7 +7,7 @@ export const chat: Translation<typeof english> = {
   actionWithUnread_one: 'צ׳אט, הודעה אחת שלא נקראה',
   actionWithUnread_two: 'צ׳אט, שתי הודעות שלא נקראו',
   actionWithUnread_other: 'צ׳אט, {{count}} הודעות שלא נקראו',
-  emptyTitle: 'עדיין אין הודעות',
+  emptyTitle: 'עוד אין הודעות',
   emptyMessage: 'כאן סוגרים קבוצות, טרמפים וכדורים. רק מי שבמשחק רואים את ההודעות.',
   message: 'הודעה',
   send: 'שליחה',

@@ -7,7 +7,7 @@ export const clips: Translation<typeof english> = {
   clipCount_two: 'שני סרטונים',
   clipCount_other: '{{count}} סרטונים',
   play: 'הפעלת הסרטון משעה {{time}}',
-  emptyTitle: 'עדיין אין הקלטות',
+  emptyTitle: 'עוד אין הקלטות',
   emptyMessage: 'אחרי משחק במועדון עם מערכת צילום, הנקודות הכי יפות שלך יופיעו כאן.',
   emptyGameMessage: 'הסרטונים יופיעו כאן אחרי המשחק, למי שהחלק שלהם שולם.',
   findClub: 'חיפוש מועדון',

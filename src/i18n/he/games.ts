@@ -7,7 +7,7 @@ export const games: Translation<typeof english> = {
   join: 'הצטרפות',
   joinFor: 'הצטרפות למשחק · {{amount}}',
   pay: 'תשלום {{amount}}',
-  viewBooking: 'לפרטי ההזמנה',
+  viewBooking: 'לפרטי המשחק',
   yourShare: 'החלק שלך',
   joined: 'יש לך מקום במשחק',
   levelMismatch: 'המשחק מיועד לרמות {{range}}.\nהרמה שלך היא {{level}}.',
@@ -36,9 +36,6 @@ export const games: Translation<typeof english> = {
     claimHint: 'המקום נשמר לך 10 דקות להשלמת התשלום.',
     confirmedHint: 'המגרש כבר שולם, כך שהמשחק מאושר.',
     pendingHint: 'המשחק יאושר כשהמגרש ישולם במלואו. אם זה לא יקרה עד {{deadline}}, הכסף יוחזר לך.',
-    leaveHint:
-      'אפשר לעזוב בהחזר מלא עד 24 שעות לפני ההתחלה, או עד שעתיים לפניה אם המשחק עוד לא אושר.',
-    shareMessage: 'משחק פאדל: {{club}}, {{time}}, לרמות {{range}}. להצטרפות ברבע: {{url}}',
+    shareMessage: 'משחק פאדל: {{club}}, {{time}}, לרמות {{range}}. להצטרפות באפליקציית רבע: {{url}}',
   },
-  errors: {},
 };

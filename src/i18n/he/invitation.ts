@@ -15,7 +15,7 @@ export const invitation: Translation<typeof english> = {
   confirmDecline: 'דחיית ההזמנה',
   keepInvitation: 'לשמור על המקום',
   declined: 'ההזמנה נדחתה',
-  viewGame: 'לדף המשחק',
+  viewGame: 'לפרטי המשחק',
   findGame: 'חיפוש משחק פתוח',
   missingTitle: 'ההזמנה כבר לא זמינה',
   missingMessage: 'היא בוטלה או שנועדה לחשבון אחר. אפשר לבקש קישור חדש.',

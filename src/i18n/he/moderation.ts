@@ -34,6 +34,5 @@ export const moderation: Translation<typeof english> = {
   unblockPlayer: 'ביטול חסימה של {{name}}',
   unblocked: 'ביטלת את החסימה של {{name}}',
   noBlocksTitle: 'אין שחקנים חסומים',
-  noBlocksMessage: 'אפשר לחסום או לדווח מדף הפרופיל של כל שחקן, או מהודעה בצ׳אט.',
-  errors: {},
+  noBlocksMessage: 'אפשר לחסום או לדווח מכל דף פרופיל, או מהודעה בצ׳אט.',
 };

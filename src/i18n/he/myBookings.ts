@@ -8,6 +8,7 @@ export const myBookings: Translation<typeof english> = {
   noOtherPlayers: 'אין שחקנים נוספים',
   paidCount: '{{paid}} מתוך {{total}} שילמו',
   invited: 'הוזמנת',
+  conflict: 'יש לך משחק אחר באותו זמן',
   emptyTitle: 'מזמינים מגרש ראשון',
   noUpcomingTitle: 'אין משחקים בקרוב',
   emptyMessage: 'בוחרים מועדון ושעה, מזמינים חברים ומשלמים רק את החלק שלכם.',

@@ -21,6 +21,7 @@ export const notifications: Translation<typeof english> = {
     action: 'תזכורת',
     title: 'תזכורת לתשלום',
     hint: 'נשלח התראה עם הסכום לתשלום, לכל היותר פעם בשעה.',
+    shareHint: 'מי שהזמנת לפי מספר יקבלו את התזכורת ממך, עם הקישור שלהם.',
     due: '{{amount}} לתשלום',
     remindPlayer: 'תזכורת אל {{name}}',
     sent: 'נשלחה',

@@ -29,7 +29,7 @@ export const payment: Translation<typeof english> = {
       message: 'המחיר מתחלק עכשיו בין פחות שחקנים. נשאר לשלם רק את ההפרש.',
     },
     repayment: {
-      title: 'כיסו את החלק שלך',
+      title: 'החלק שלך כוסה',
       message: 'המגרש כבר שולם. התשלום שלך יוחזר למי ששילמו במקומך.',
     },
     cover: {

@@ -16,7 +16,7 @@ export const paymentHistory: Translation<typeof english> = {
   purpose: {
     booking: 'החלק שלך',
     cover: 'כיסוי היתרה',
-    class: 'דמי שיעור',
+    class: 'מחיר האימון',
     tournament: 'דמי השתתפות',
   },
   notCharged: 'לא חויבת',
@@ -41,8 +41,8 @@ export const paymentHistory: Translation<typeof english> = {
     no_partner: 'לא נמצא שיבוץ לזוג',
     too_few_pairs: 'לא נרשמו מספיק זוגות',
   },
-  view: { booking: 'לפרטי המשחק', class: 'לפרטי השיעור', tournament: 'לפרטי הטורניר' },
-  getReceipts: 'קבלת אישורים במייל',
+  view: { booking: 'לפרטי המשחק', class: 'לפרטי האימון', tournament: 'לפרטי הטורניר' },
+  getReceipts: 'אישורי תשלום באימייל',
   emptyTitle: 'עוד אין תשלומים',
   emptyMessage: 'כל חיוב וכל החזר יופיעו כאן.',
   noRefundsTitle: 'אין החזרים',
@@ -61,5 +61,4 @@ export const paymentHistory: Translation<typeof english> = {
     keep: 'השארת הכרטיס',
     deleted: 'הכרטיס נמחק',
   },
-  errors: {},
 };

@@ -2,7 +2,7 @@ import type { profile as english } from '../en/profile';
 import type { Translation } from '../translation';
 
 export const profile: Translation<typeof english> = {
-  editTitle: 'עריכת פרופיל',
+  editTitle: 'עריכת הפרופיל',
   saved: 'הפרופיל נשמר',
   progress: 'שלב {{stepNumber}} מתוך {{stepCount}}',
   finish: 'מתחילים לשחק',

@@ -5,9 +5,8 @@ export const rebooking: Translation<typeof english> = {
   bookAgain: 'להזמין שוב',
   playAgain: 'משחקים שוב',
   timeTaken: 'השעה הזו לא פנויה',
-  nearestTimes: 'אין מגרש פנוי ב{{club}} במועד הקבוע ({{time}}). אלה השעות הפנויות הקרובות.',
-  noNearbyTimes: 'אין מגרש פנוי ב{{club}} במועד הקבוע ({{time}}) או בסמוך לו.',
+  nearestTimes: '{{club}}: אין מגרש פנוי במועד הקבוע ({{time}}). אלה השעות הפנויות הקרובות.',
+  noNearbyTimes: '{{club}}: אין מגרש פנוי במועד הקבוע ({{time}}) או בסמוך לו.',
   courtPrice: '{{price}} למגרש',
   allTimes: 'לכל השעות',
-  errors: {},
 };

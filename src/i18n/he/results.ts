@@ -40,11 +40,11 @@ export const results: Translation<typeof english> = {
   youWonWith: 'ניצחת עם {{name}}',
   othersWon: 'ניצחון של {{names}}',
   unavailableTitle: 'אין תוצאה להזין',
-  noOpponent: 'כדי להזין תוצאה צריך לפחות עוד חשבון אחד שהצטרף למשחק.',
+  noOpponent: 'אפשר להזין תוצאה רק במשחק שהצטרפו אליו שחקנים נוספים.',
 
   title: 'תוצאה',
   listTitle: 'תוצאות',
-  emptyTitle: 'עדיין אין תוצאות',
+  emptyTitle: 'עוד אין תוצאות',
   emptyMessage: 'אחרי המשחק, מי שהזמינו את המגרש מזינים את התוצאה והיא מופיעה כאן.',
   outcome: {
     won: 'ניצחון',

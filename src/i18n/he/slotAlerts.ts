@@ -22,6 +22,6 @@ export const slotAlerts: Translation<typeof english> = {
   errors: {
     too_many_slot_alerts: 'אפשר להפעיל עד 10 מעקבים. כדי להוסיף עוד אחד, יש למחוק מעקב קיים.',
     slot_already_free: 'יש עכשיו מגרש פנוי בשעות האלה. אפשר לסגור את החלון ולהזמין אותו.',
-    alert_window_ended: 'השעה הזאת כבר עברה.',
+    alert_window_ended: 'השעה הזו כבר עברה.',
   },
 };

@@ -25,7 +25,7 @@ export const stats: Translation<typeof english> = {
     results: 'כל התוצאות',
     moves: 'המהלכים שלי',
     payments: 'תשלומים',
-    alerts: 'התראות על מגרשים',
+    alerts: 'מעקב אחרי מגרשים',
     settings: 'הגדרות',
   },
 };

@@ -32,7 +32,7 @@ export const tournaments: Translation<typeof english> = {
     request: 'הצעה לשחק בזוג עם {{name}}',
     accept: 'אישור',
     sheetTitle: 'הזוג שלך',
-    explanation: 'שני נרשמים שבוחרים זה בזה משחקים כזוג.',
+    explanation: 'בוחרים מרשימת הנרשמים, וכשהבחירה הדדית משחקים כזוג.',
     byLevel: 'שיבוץ לפי הרמה',
     byLevelHint: 'אם מספר הנרשמים אי־זוגי, ההרשמה האחרונה ללא זוג מבוטלת בהחזר מלא',
     choseYou: 'קיבלת הצעה',

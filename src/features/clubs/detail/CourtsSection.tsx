@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -85,7 +85,7 @@ function DaySlots({ club, params, slots }: CourtsSectionProps & { slots: Slot[] 
 }
 
 export function CourtsSection({ club, params }: CourtsSectionProps): ReactElement {
-  const query = useQuery({
+  const query = useScreenQuery({
     ...listClubSlotsOptions({ path: { id: club.id }, query: { date: params.date } }),
     ...AVAILABILITY_QUERY_OPTIONS,
     // A live event resets a cached day's age, though the day may have missed earlier events.

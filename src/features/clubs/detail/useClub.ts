@@ -1,4 +1,5 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Club } from '@/api/generated';
 import { getClubOptions, listClubsOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -6,7 +7,7 @@ import { getClubOptions, listClubsOptions } from '@/api/generated/@tanstack/reac
 /** Starts from the cached club list, so a club opens at once and also offline. */
 export function useClub(id: string): UseQueryResult<Club> {
   const listState = useQueryClient().getQueryState(listClubsOptions().queryKey);
-  return useQuery({
+  return useScreenQuery({
     ...getClubOptions({ path: { id } }),
     initialData: listState?.data?.items.find((club) => club.id === id),
     initialDataUpdatedAt: listState?.dataUpdatedAt,

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { type ReactElement, useState } from 'react';
 
 import type { Club, Court, SlotAlert, SlotDuration } from '@/api/generated';
@@ -50,7 +50,7 @@ export function DayGrid({
 }: DayGridProps): ReactElement {
   const [alertCell, setAlertCell] = useState<GridCell | null>(null);
   const isOnline = useIsOnline();
-  const alerts = useQuery(listSlotAlertsOptions()).data?.items ?? [];
+  const alerts = useScreenQuery(listSlotAlertsOptions()).data?.items ?? [];
   const clubAlerts = alerts.filter((alert) => alert.clubs.some(({ id }) => id === club.id));
 
   function getCellCriteria({ rowIndex, rowCount }: GridCell): SlotCriteria {

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { type ReactElement, useState } from 'react';
 
 import { listClubsOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -21,7 +21,7 @@ export function ClubsScreen(): ReactElement {
   const [isMapShown, setIsMapShown] = useState(false);
   const filters = useClubFilters();
   const { origin } = useOrigin();
-  const query = useQuery(listClubsOptions());
+  const query = useScreenQuery(listClubsOptions());
   const search = useTimeSearch(filters);
   const mapToggle = (
     <IconButton

@@ -1,4 +1,5 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import type { ClubAvailability } from '@/api/generated';
@@ -36,7 +37,7 @@ export function useTimeSearch(filters: ClubFilters): TimeSearch {
     date: selectedDate ?? getDefaultDate(filters, now),
     durationMin: filters.durationMin,
   };
-  const query = useQuery({
+  const query = useScreenQuery({
     ...searchAvailabilityOptions({ query: criteria }),
     ...AVAILABILITY_QUERY_OPTIONS,
     enabled: useIsFocused(),
