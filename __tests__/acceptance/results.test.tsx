@@ -64,7 +64,7 @@ describe('a played game', () => {
     const { data: inbox } = await listNotifications({ client: game.opponent.client });
     expect(inbox.items[0]).toMatchObject({
       kind: 'result_submitted',
-      body: expect.stringContaining('6–4, 6–3'),
+      body: expect.stringContaining('4–6, 3–6'),
     });
   });
 

@@ -1,4 +1,3 @@
-import { waitUntilCached } from '../../support/cache';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -16,6 +15,7 @@ import {
   NOA,
   OMER,
 } from '../../../dev/fakeServer/fixtures/core';
+import { waitUntilCached } from '../../support/cache';
 import { createFakeServer, renderScreen } from '../../support/fakeServer';
 import { fillField, findControl, findText, pressControl, queryText } from '../../support/queries';
 

@@ -134,3 +134,12 @@ test('a booking draft can be discarded', async () => {
 
   expect(useBookingDraftStore.getState().draft).toBeNull();
 });
+
+test('a new booking draft is explained although the map was open', async () => {
+  await renderScreen(server, '/clubs');
+  await pressControl('Show map');
+
+  act(() => setBookingDraft({ visibility: 'open', invitees: [] }));
+
+  expect(await findText('For your open game')).toBeOnTheScreen();
+});

@@ -1,14 +1,20 @@
-import { buildResult } from '../../../dev/fakeServer/fixtures/results';
-import { router } from 'expo-router';
-import { buildActivity, buildRegistration } from '../../../dev/fakeServer/fixtures/activities';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { buildActivity, buildRegistration } from '../../../dev/fakeServer/fixtures/activities';
 import {
   buildGuestBooking,
   setBookingLists,
   setSlotQuote,
 } from '../../../dev/fakeServer/fixtures/bookings';
-import { buildBooking, buildId, buildPage, buildSlot, OMER } from '../../../dev/fakeServer/fixtures/core';
+import {
+  buildBooking,
+  buildId,
+  buildPage,
+  buildSlot,
+  OMER,
+} from '../../../dev/fakeServer/fixtures/core';
+import { buildResult } from '../../../dev/fakeServer/fixtures/results';
 import { waitUntilCached } from '../../support/cache';
 import { createFakeServer, renderScreen } from '../../support/fakeServer';
 import { findControl, findText, matchText, pressControl, queryText } from '../../support/queries';

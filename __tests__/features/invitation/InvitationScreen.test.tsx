@@ -119,3 +119,13 @@ describe('shared links', () => {
     expect(await findText('This link leads nowhere')).toBeOnTheScreen();
   });
 });
+
+test('a covered seat can be paid but not declined after the game', async () => {
+  server.time = '2027-01-13T08:00:00Z';
+  setInvitation('available', buildInvitedBooking({ state: 'played' }));
+
+  await renderInvitation();
+
+  expect(await findControl('Accept & pay ₪62.50')).toBeEnabled();
+  expect(queryText('Decline')).toBeNull();
+});

@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from reva.activities.models import Activity, ActivityState
-from reva.bookings.invitations import find_invited_booking_id
-from reva.bookings.models import ACTIVE_STATES, Booking, Share, Visibility
+from reva.bookings.invitations import find_invited_booking_id, is_awaiting_repayment, is_upcoming
+from reva.bookings.models import Booking, Share, Visibility
 from reva.clubs.models import Club
 from reva.core.localization import LocalizedText, format_amount, format_date_time, isolate_name
 from reva.users.models import User
@@ -49,11 +49,8 @@ def describe_club(club: Club) -> LocalizedText:
     return LocalizedText(f"{club.name}, {club.city}", f"{club.name_he}, {club.city_he}")
 
 
-async def find_upcoming_booking(
-    session: AsyncSession, booking_id: UUID, now: datetime
-) -> Booking | None:
-    booking = await session.get(Booking, booking_id, options=[selectinload(Booking.shares)])
-    return booking if booking and booking.state in ACTIVE_STATES and booking.start > now else None
+async def find_booking(session: AsyncSession, booking_id: UUID) -> Booking | None:
+    return await session.get(Booking, booking_id, options=[selectinload(Booking.shares)])
 
 
 async def build_booking_preview(
@@ -71,22 +68,24 @@ async def find_invitation_preview(
     session: AsyncSession, token: str, now: datetime
 ) -> LinkPreview | None:
     booking_id = await find_invited_booking_id(session, token)
-    booking = await find_upcoming_booking(session, booking_id, now) if booking_id else None
+    booking = await find_booking(session, booking_id) if booking_id else None
     if booking is None:
+        return None
+    reserved_seats = (share for share in booking.seats if share.invitation_token == token)
+    seat = next(reserved_seats, booking.find_open_seat())
+    if not (is_upcoming(booking, now) or is_awaiting_repayment(seat)):
         return None
     organiser = await session.get_one(User, booking.organiser_id)
     first_name = organiser.display_name.split(" ")[0]
     title = INVITATION_TITLE.fill_placeholders({"name": isolate_name(first_name)})
-    reserved_seats = (share for share in booking.seats if share.invitation_token == token)
-    seat = next(reserved_seats, booking.find_open_seat())
     return await build_booking_preview(session, booking, title, seat)
 
 
 async def find_game_preview(
     session: AsyncSession, booking_id: UUID, now: datetime
 ) -> LinkPreview | None:
-    booking = await find_upcoming_booking(session, booking_id, now)
-    if booking is None or booking.visibility != Visibility.OPEN:
+    booking = await find_booking(session, booking_id)
+    if booking is None or booking.visibility != Visibility.OPEN or not is_upcoming(booking, now):
         return None
     return await build_booking_preview(session, booking, OPEN_GAME_TITLE, booking.find_open_seat())
 

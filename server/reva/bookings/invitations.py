@@ -9,7 +9,7 @@ from sqlalchemy.orm import selectinload
 
 from reva.bookings.errors import GameFullError, InvitationAcceptedError
 from reva.bookings.lifecycle import lock_booking, require_changeable
-from reva.bookings.models import ACTIVE_STATES, Booking, SeatState, Share
+from reva.bookings.models import ACTIVE_STATES, Booking, SeatState, Share, ShareState
 from reva.bookings.notifications import DECLINED, notify_invitees, notify_players
 from reva.bookings.queries import IS_CURRENT_SEAT, read_booking
 from reva.bookings.schemas import Invitation, InvitationStatus
@@ -24,6 +24,17 @@ from reva.users.service import lock_user, require_complete_profile
 
 INVITATION_TOKEN_PATTERN = r"^[A-Za-z0-9_-]{1,64}$"
 INVITATION_NOT_FOUND = "The invitation does not exist or was withdrawn"
+
+
+def is_awaiting_repayment(seat: Share | None) -> bool:
+    """Such a seat's invitation outlives the start, since its player must accept it to pay."""
+    if seat is None or seat.seat_state != SeatState.INVITED:
+        return False
+    return seat.state == ShareState.PAID and seat.due_agorot > 0
+
+
+def is_upcoming(booking: Booking, now: datetime) -> bool:
+    return booking.state in ACTIVE_STATES and now < booking.start
 
 
 async def find_invited_booking_id(session: AsyncSession, token: str) -> UUID | None:
@@ -68,7 +79,7 @@ async def get_invitation(
     seat = await find_offered_seat(session, booking, token, user_id)
     if seat and seat.seat_state == SeatState.ACCEPTED:
         status = InvitationStatus.ACCEPTED
-    elif booking.state not in ACTIVE_STATES or booking.start <= now:
+    elif not (is_upcoming(booking, now) or is_awaiting_repayment(seat)):
         status = InvitationStatus.CLOSED
     else:
         status = InvitationStatus.AVAILABLE if seat else InvitationStatus.FULL
@@ -85,7 +96,8 @@ async def accept_invitation(
     require_complete_profile(await lock_user(session, user_id))
     booking = await lock_booking(session, await get_invited_booking_id(session, token), now)
     seat = await find_offered_seat(session, booking, token, user_id)
-    require_changeable(booking, now)
+    if not is_awaiting_repayment(seat):
+        require_changeable(booking, now)
     if seat is None:
         raise GameFullError
     if seat.user_id not in (None, user_id):

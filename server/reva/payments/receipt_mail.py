@@ -27,7 +27,7 @@ LABELS = {
 }
 FOOTER = LocalizedText(
     "To stop receipts, remove your email address in the app’s Settings.",
-    "כדי להפסיק לקבל אישורים, אפשר להסיר את כתובת המייל בהגדרות האפליקציה.",
+    "כדי להפסיק לקבל אישורים, אפשר להסיר את כתובת האימייל בהגדרות האפליקציה.",
 )
 REFUND_REASONS = {
     RefundReason.HOLD_EXPIRED: LocalizedText("Not everyone paid in time", "לא כולם שילמו בזמן"),

@@ -1,14 +1,11 @@
 import pytest
 
+from tests.support.invitations import get_invitation_path
 from tests.support.player import read_error, read_json
 from tests.support.queries import list_notifications
 from tests.support.sign_in import sign_in_with_sms
 
 NEW_PHONE = "+972522345678"
-
-
-def get_invitation_path(booking_or_share):
-    return "/invitations/" + booking_or_share["invitationUrl"].rsplit("/", 1)[1]
 
 
 @pytest.fixture

@@ -75,6 +75,19 @@ async def test_confirmation_notifies_other_players(runtime, game, result):
     assert [len(inbox) for inbox in inboxes] == [1, 1, 0, 1]
 
 
+@pytest.mark.parametrize(
+    ("player_index", "expected_score"), [(1, "Won \u20666–4, 6–3"), (3, "Lost \u20664–6, 3–6")]
+)
+async def test_notification_puts_recipients_games_first(
+    runtime, game, result, player_index, expected_score
+):
+    await request_confirmation(game.players[2], result)
+
+    recipient = game.players[player_index]
+    [notification] = await list_notifications(runtime, recipient, "result_confirmed")
+    assert notification.body.startswith(expected_score)
+
+
 async def test_dispute_notifies_submitter(runtime, game, result):
     await request_dispute(game.players[2], result)
 

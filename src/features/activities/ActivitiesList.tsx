@@ -1,4 +1,3 @@
-import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import type { ReactElement } from 'react';
 
 import { listActivitiesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -9,6 +8,7 @@ import { QueryState } from '@/components/QueryState';
 import { Toolbar } from '@/components/Screen';
 import { ListSkeleton } from '@/components/Skeleton';
 import { useProfile } from '@/hooks/useProfile';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 import { createAccountStore } from '@/stores/createAccountStore';
 import { openTab } from '@/utils/navigation';

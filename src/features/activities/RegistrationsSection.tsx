@@ -1,4 +1,3 @@
-import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -11,6 +10,7 @@ import { Column } from '@/components/Layout';
 import { ScheduleRow } from '@/components/ScheduleRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatusPill } from '@/components/StatusPill';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { getLocalized, t } from '@/i18n';
 import { joinDetails } from '@/utils/text';
 import { formatTime } from '@/utils/time';

@@ -1,8 +1,8 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { type UseQueryResult } from '@tanstack/react-query';
 
 import type { ActivityDetail } from '@/api/generated';
 import { getActivityOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 
 export const ACTIVITY_POLL_INTERVAL_MS = 15_000;
 

@@ -1,4 +1,3 @@
-import { listRefundStates, useBreakdown } from './useBreakdown';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -10,6 +9,8 @@ import { buildCourtSeat } from '@/features/bookings/shares';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
+
+import { listRefundStates, useBreakdown } from './useBreakdown';
 
 /** A share is `refunded` as soon as a refund is owed, even one that is partial or later fails. */
 function describeIncompleteRefund(share: Share, breakdown?: BookingBreakdown): string | undefined {

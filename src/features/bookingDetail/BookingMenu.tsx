@@ -1,4 +1,3 @@
-import { RefundTerms } from '@/features/bookings/RefundTerms';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { isClosed, isUpcoming } from '@/features/bookingChanges/seats';
 import type { OpenStep } from '@/features/bookingChanges/steps';
 import { VISIBILITY_ICONS } from '@/features/bookingChanges/VisibilityStep';
+import { RefundTerms } from '@/features/bookings/RefundTerms';
 import { findOwnShare } from '@/features/bookings/shares';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerTime } from '@/hooks/useServerTime';

@@ -1,4 +1,3 @@
-import { InvitationLinksSection } from './InvitationLinksSection';
 import { type ReactElement, useState } from 'react';
 
 import type { Booking } from '@/api/generated';
@@ -18,6 +17,7 @@ import { BookingActions } from './BookingActions';
 import { BookingCourt } from './BookingCourt';
 import { BookingFooter } from './BookingFooter';
 import { BookingMenu } from './BookingMenu';
+import { InvitationLinksSection } from './InvitationLinksSection';
 import { PaidProgress } from './PaidProgress';
 import { StateNotice } from './StateNotice';
 

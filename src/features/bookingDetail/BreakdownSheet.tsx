@@ -1,4 +1,3 @@
-import { useBreakdown } from './useBreakdown';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -17,6 +16,8 @@ import { t } from '@/i18n';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatDayTime } from '@/utils/time';
+
+import { useBreakdown } from './useBreakdown';
 
 const SHARE_TONES = {
   unpaid: 'warning',

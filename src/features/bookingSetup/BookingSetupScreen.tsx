@@ -1,4 +1,3 @@
-import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -15,6 +14,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { Skeleton } from '@/components/Skeleton';
 import { CancellationPolicy } from '@/features/bookings/CancellationPolicy';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
+import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
 import { t } from '@/i18n';
 import { navigateBack } from '@/utils/navigation';
 import { formatDeadline } from '@/utils/time';
@@ -71,7 +71,7 @@ export function BookingSetupScreen(): ReactElement {
             <>
               <ScrollContent>
                 <SlotSummaryCard terms={quote} />
-<ScheduleConflictNotice period={quote.slot} />
+                <ScheduleConflictNotice period={quote.slot} />
                 <PlayersSection form={form} quote={quote} submission={submission} />
                 <VisibilitySection form={form} />
                 <Hint

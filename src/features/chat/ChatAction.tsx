@@ -1,9 +1,9 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { getChatSummaryOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { QuickAction } from '@/components/QuickAction';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 
 /** The screen that shows it keeps the count live, by invalidating the `chat` tag on an event. */

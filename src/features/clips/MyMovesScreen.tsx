@@ -1,4 +1,3 @@
-import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -10,6 +9,7 @@ import { ItemList } from '@/components/ItemList';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 import { openTab } from '@/utils/navigation';
 

@@ -1,4 +1,3 @@
-import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -13,6 +12,7 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { buildCourtSeat } from '@/features/bookings/shares';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
+import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
 import { getLocalized, t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { formatFullName, formatLevel, formatLevelRange, joinDetails } from '@/utils/text';
@@ -43,7 +43,7 @@ export function GameDetails({ game }: { game: Booking }): ReactElement {
   return (
     <>
       <SlotSummaryCard terms={game} isPriceHidden />
-<ScheduleConflictNotice period={game.slot} bookingId={game.id} />
+      <ScheduleConflictNotice period={game.slot} bookingId={game.id} />
       <Row isWrapping justify="space-between">
         <Text role="heading" variant="heading">
           {t('common.level', { level: formatLevelRange(game.levelMin, game.levelMax) })}

@@ -1,4 +1,3 @@
-import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useCallback, useState } from 'react';
 import type { ViewToken } from 'react-native';
@@ -9,6 +8,7 @@ import { CURSOR_PAGINATION, flattenPages } from '@/api/pagination';
 import { Button } from '@/components/Button';
 import { ItemList } from '@/components/ItemList';
 import { QueryState } from '@/components/QueryState';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 
 import { GameCard } from './GameCard';

@@ -1,5 +1,3 @@
-import { useBookingFromLists } from '@/features/bookings/useBookingFromLists';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -14,6 +12,8 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { Radius } from '@/constants/theme';
+import { useBookingFromLists } from '@/features/bookings/useBookingFromLists';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useShareUrl } from '@/hooks/useShareUrl';
 import { getLocalized, t } from '@/i18n';
 import { useServices } from '@/services/context';

@@ -1,4 +1,3 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -15,6 +14,7 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Spacing } from '@/constants/theme';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getLocalized, t } from '@/i18n';
 import { openTab } from '@/utils/navigation';
 import { formatLevelRange, joinDetails } from '@/utils/text';

@@ -1,9 +1,9 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { type UseQueryResult } from '@tanstack/react-query';
 
 import type { ClubSummary, Coordinates } from '@/api/generated';
 import { listClubsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { useOrigin } from '@/hooks/useOrigin';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { formatDistance, getDistanceKm } from '@/utils/distance';
 
 /** The most `clubId` parameters that GET /games accepts. */

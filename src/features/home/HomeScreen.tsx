@@ -1,6 +1,3 @@
-import { ScoreReminders } from '@/features/results/ScoreReminders';
-import { RegistrationsSection } from '@/features/activities/RegistrationsSection';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -13,11 +10,14 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { Radius } from '@/constants/theme';
+import { RegistrationsSection } from '@/features/activities/RegistrationsSection';
 import { NearbyGamesSection } from '@/features/games/NearbyGamesSection';
 import { useBookingList } from '@/features/myBookings/useBookingList';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { BookAgainSection } from '@/features/rebooking/BookAgainSection';
 import { ResultRequests } from '@/features/results/ResultRequests';
+import { ScoreReminders } from '@/features/results/ScoreReminders';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getEndTime } from '@/utils/time';
 
@@ -69,7 +69,7 @@ export function HomeScreen(): ReactElement {
               <HomeQuickActions />
               <ComingUpSection bookings={laterGames} />
               <ScoreReminders playedGames={playedGames} now={now} />
-<ResultRequests />
+              <ResultRequests />
               <RegistrationsSection scope="upcoming" />
               {lastGame && <BookAgainSection booking={lastGame} />}
               <NearbyGamesSection />

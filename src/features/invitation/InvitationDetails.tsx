@@ -1,5 +1,3 @@
-import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
-import { RefundTerms } from '@/features/bookings/RefundTerms';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,9 +8,13 @@ import { Row } from '@/components/Layout';
 import { Hint, Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { Spacing } from '@/constants/theme';
+import { isUpcoming } from '@/features/bookingChanges/seats';
+import { RefundTerms } from '@/features/bookings/RefundTerms';
 import { buildCourtSeat } from '@/features/bookings/shares';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
+import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
 import { useProfile } from '@/hooks/useProfile';
+import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { formatFirstName } from '@/utils/text';
@@ -39,6 +41,7 @@ function findOutcome({ status, booking }: Invitation, userId: string): Outcome |
 
 export function InvitationDetails({ invitation }: { invitation: Invitation }): ReactElement {
   const userId = useUserId();
+  const now = useServerTime();
   const { data: profile } = useProfile();
   const { booking, shareId } = invitation;
   const organiser = booking.shares[0]?.player ?? { displayName: '' };
@@ -73,7 +76,7 @@ export function InvitationDetails({ invitation }: { invitation: Invitation }): R
         />
       )}
       <SlotSummaryCard terms={booking} />
-{!outcome && <ScheduleConflictNotice period={booking.slot} bookingId={booking.id} />}
+      {!outcome && <ScheduleConflictNotice period={booking.slot} bookingId={booking.id} />}
       <CourtSeats seats={booking.shares.map(buildSeat)} />
       {!outcome && (
         <>
@@ -85,7 +88,7 @@ export function InvitationDetails({ invitation }: { invitation: Invitation }): R
           ) : (
             <Hint icon="shield-checkmark-outline" message={t('invitation.courtSecured')} />
           )}
-          <RefundTerms booking={booking} />
+          {isUpcoming(booking, now) && <RefundTerms booking={booking} />}
         </>
       )}
     </>

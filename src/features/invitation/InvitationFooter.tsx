@@ -12,8 +12,10 @@ import { FooterBar } from '@/components/FooterBar';
 import { ErrorNotice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { isUpcoming } from '@/features/bookingChanges/seats';
 import { continueToPayment } from '@/features/bookings/routes';
 import { findOwnShare } from '@/features/bookings/shares';
+import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { showToast } from '@/stores/toast';
@@ -57,6 +59,7 @@ function AnswerFooter({ invitation, token }: InvitationFooterProps): ReactElemen
   const share = invitation.booking.shares.find(({ id }) => id === invitation.shareId);
   // The booking's link reserves no seat, so there is none to give up.
   const isReserved = share?.seatState === 'invited';
+  const canDecline = isUpcoming(invitation.booking, useServerTime());
   return (
     <FooterBar>
       <ErrorNotice error={error} />
@@ -75,14 +78,14 @@ function AnswerFooter({ invitation, token }: InvitationFooterProps): ReactElemen
           )
         }
       />
-      <Button
+      {canDecline && (<Button
         variant="plain"
         isSmall
         label={t('invitation.decline')}
         requiresNetwork={isReserved}
         isDisabled={isPending}
         onPress={isReserved ? () => setIsDeclining(true) : navigateBack}
-      />
+      />)}
       {isDeclining && <DeclineSheet token={token} onClose={() => setIsDeclining(false)} />}
     </FooterBar>
   );

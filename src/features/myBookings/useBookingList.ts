@@ -1,9 +1,9 @@
-import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import type { Booking } from '@/api/generated';
 import { listBookingsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGINATION, flattenPages } from '@/api/pagination';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 
 export const LIST_SCOPES = ['upcoming', 'past'] as const;
 

@@ -1,10 +1,10 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { listNotificationsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { CountBadge } from '@/components/CountBadge';
 import { IconButton } from '@/components/IconButton';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 import { MINUTE_MS } from '@/utils/time';
 

@@ -38,9 +38,11 @@ export function RemindAction({ booking }: { booking: Booking }): ReactElement | 
                 ))}
               </ListCard>
               {dueShares.some((share) => share.userId) && (
-<Hint icon="time-outline" message={t('notifications.remind.hint')} />)}
-{dueShares.some((share) => !share.userId) && (
-<Hint icon="link-outline" message={t('notifications.remind.shareHint')} />)}
+                <Hint icon="time-outline" message={t('notifications.remind.hint')} />
+              )}
+              {dueShares.some((share) => !share.userId) && (
+                <Hint icon="link-outline" message={t('notifications.remind.shareHint')} />
+              )}
             </>
           )}
         </Sheet>

@@ -1,4 +1,3 @@
-import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -17,6 +16,7 @@ import { Screen, Toolbar } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { useProfile } from '@/hooks/useProfile';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 
 import { PartnerCard, PartnerListSkeleton } from './PartnerCard';

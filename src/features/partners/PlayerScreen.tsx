@@ -1,4 +1,3 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -18,6 +17,7 @@ import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { Radius } from '@/constants/theme';
 import { ModerationSheet } from '@/features/moderation/ModerationSheet';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { navigateBack } from '@/utils/navigation';

@@ -1,12 +1,12 @@
-import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
-import { RefundTerms } from '@/features/bookings/RefundTerms';
 import type { ReactElement } from 'react';
 
 import type { Booking, Share } from '@/api/generated';
 import { EmptyState } from '@/components/EmptyState';
 import { HoldNotice } from '@/components/HoldNotice';
 import { Notice } from '@/components/Notice';
+import { RefundTerms } from '@/features/bookings/RefundTerms';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
+import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { openTab } from '@/utils/navigation';
@@ -96,7 +96,9 @@ export function SharePaymentForm({
         />
       )}
       <SlotSummaryCard terms={booking} />
-{share.claimExpiresAt && <ScheduleConflictNotice period={booking.slot} bookingId={booking.id} />}
+      {share.claimExpiresAt && (
+        <ScheduleConflictNotice period={booking.slot} bookingId={booking.id} />
+      )}
       <ShareBreakdown booking={booking} share={share} isCover={isCover} dueAgorot={dueAgorot} />
     </PaymentForm>
   );

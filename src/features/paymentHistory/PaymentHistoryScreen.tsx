@@ -1,4 +1,3 @@
-import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/useScreenQuery';
 import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -20,6 +19,7 @@ import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { Radius } from '@/constants/theme';
+import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 import { openTab } from '@/utils/navigation';
 

@@ -1,8 +1,8 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { ReactElement } from 'react';
 
 import { listResultsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 
 import { ResultCard } from './ResultCard';

@@ -1,4 +1,3 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -15,6 +14,7 @@ import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getLocalized, t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { formatFullName, formatLevel, joinDetails } from '@/utils/text';

@@ -1,4 +1,3 @@
-import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import type { ReactElement } from 'react';
 
 import type { Result } from '@/api/generated';
@@ -12,6 +11,7 @@ import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton } from '@/components/Skeleton';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 import { openTab } from '@/utils/navigation';
 import { formatDate } from '@/utils/time';

@@ -23,7 +23,10 @@ function ScoreReminder({ booking }: { booking: Booking }): ReactElement | null {
       <ListRow
         icon="trophy"
         title={t(result ? 'results.enterAgain' : 'results.entryTitle')}
-        subtitle={joinDetails(formatDayTime(booking.slot.start), getLocalized(booking.club, 'name'))}
+        subtitle={joinDetails(
+          formatDayTime(booking.slot.start),
+          getLocalized(booking.club, 'name'),
+        )}
         onPress={() => router.push(`/bookings/${booking.id}/score`)}
       />
     </ListCard>

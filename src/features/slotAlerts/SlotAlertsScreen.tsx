@@ -1,4 +1,3 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -21,6 +20,7 @@ import { ListSkeleton } from '@/components/Skeleton';
 import { Colors, MIN_TOUCH_TARGET } from '@/constants/theme';
 import { PushPermissionPrompt } from '@/features/notifications/PushPermissionPrompt';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 import { showToast } from '@/stores/toast';
 import { openTab } from '@/utils/navigation';

@@ -1,4 +1,3 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -17,6 +16,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { Text } from '@/components/Text';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { useHomeCity, useProfile } from '@/hooks/useProfile';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getLocalized, t } from '@/i18n';
 import { formatFullName, joinDetails } from '@/utils/text';
 

@@ -1,9 +1,9 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { type UseQueryResult } from '@tanstack/react-query';
 
 import type { Bracket, BracketMatch, BracketPair } from '@/api/generated';
 import { getBracketOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { ACTIVITY_POLL_INTERVAL_MS } from '@/features/activities/useActivity';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 import { formatFirstName } from '@/utils/text';
 

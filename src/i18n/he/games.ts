@@ -36,6 +36,7 @@ export const games: Translation<typeof english> = {
     claimHint: 'המקום נשמר לך 10 דקות להשלמת התשלום.',
     confirmedHint: 'המגרש כבר שולם, כך שהמשחק מאושר.',
     pendingHint: 'המשחק יאושר כשהמגרש ישולם במלואו. אם זה לא יקרה עד {{deadline}}, הכסף יוחזר לך.',
-    shareMessage: 'משחק פאדל: {{club}}, {{time}}, לרמות {{range}}. להצטרפות באפליקציית רבע: {{url}}',
+    shareMessage:
+      'משחק פאדל: {{club}}, {{time}}, לרמות {{range}}. להצטרפות באפליקציית רבע: {{url}}',
   },
 };

@@ -1,4 +1,3 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -10,6 +9,7 @@ import { QueryState } from '@/components/QueryState';
 import { ScrollContent } from '@/components/ScrollContent';
 import { Skeleton } from '@/components/Skeleton';
 import { Radius } from '@/constants/theme';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 

@@ -1,8 +1,8 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Club } from '@/api/generated';
 import { getClubOptions, listClubsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 
 /** Starts from the cached club list, so a club opens at once and also offline. */
 export function useClub(id: string): UseQueryResult<Club> {

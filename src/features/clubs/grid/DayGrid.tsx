@@ -1,4 +1,3 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { type ReactElement, useState } from 'react';
 
 import type { Club, Court, SlotAlert, SlotDuration } from '@/api/generated';
@@ -6,6 +5,7 @@ import { listSlotAlertsOptions } from '@/api/generated/@tanstack/react-query.gen
 import { Column } from '@/components/Layout';
 import { SlotAlertSheet } from '@/features/slotAlerts/SlotAlertSheet';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getLocalized } from '@/i18n';
 import { formatMinuteOfDay, getLocalDate } from '@/utils/time';
 

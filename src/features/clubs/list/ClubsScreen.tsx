@@ -1,5 +1,4 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { listClubsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,7 +8,9 @@ import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { useOrigin } from '@/hooks/useOrigin';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
+import { useBookingDraftStore } from '@/stores/bookingDraft';
 
 import { ClubListSkeleton } from './ClubCard';
 import { ClubFilterBar } from './ClubFilterBar';
@@ -23,6 +24,14 @@ export function ClubsScreen(): ReactElement {
   const { origin } = useOrigin();
   const query = useScreenQuery(listClubsOptions());
   const search = useTimeSearch(filters);
+  // Only the list shows the notice that says why a new draft has opened this tab.
+  useEffect(
+    () =>
+      useBookingDraftStore.subscribe(({ draft }) => {
+        if (draft) setIsMapShown(false);
+      }),
+    [],
+  );
   const mapToggle = (
     <IconButton
       icon={isMapShown ? 'list-outline' : 'map-outline'}

@@ -1,9 +1,9 @@
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import type { ClubAvailability } from '@/api/generated';
 import { searchAvailabilityOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getLocalDate } from '@/utils/time';
 
