@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Colors, Spacing } from '@/constants/theme';
 
@@ -13,9 +14,15 @@ interface ScreenProps {
 }
 
 export function Screen({ header, updatedAt, children }: ScreenProps): ReactElement {
+  // The keyboard covers the home bar, so it may also cover the padding that content keeps for it.
+  const keyboardOverlap = Math.max(useSafeAreaInsets().bottom - Spacing.sm, 0);
   // Android draws edge to edge, so the keyboard does not resize the window there either.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-keyboardOverlap}
+      style={styles.screen}
+    >
       {header}
       <OfflineBanner updatedAt={updatedAt} />
       {children}
