@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: Spacing.md,
+    paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: Colors.border,
     borderRadius: Radius.pill,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CARD_PADDING, Spacing } from '@/constants/theme';
 
@@ -7,6 +7,8 @@ import { DateTile } from './DateTile';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_TEXT_WIDTH = 140;
 
 interface ScheduleRowProps {
   start: string;
@@ -24,11 +26,12 @@ export function ScheduleRow({
   pill,
   onPress,
 }: ScheduleRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <DateTile date={start} />
       <Row isFlexible isWrapping gap="xs">
-        <Column style={styles.texts}>
+        <Column style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="label">{title}</Text>
           <Text variant="caption" color="textMuted" numberOfLines={2}>
             {subtitle}
@@ -48,5 +51,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 10,
   },
-  texts: { flexGrow: 1, flexBasis: 140 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: Spacing.md,
+    padding: Spacing.md,
     margin: -Spacing.md,
   },
 });

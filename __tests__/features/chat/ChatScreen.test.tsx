@@ -153,3 +153,17 @@ test('asks a phone invitee to accept first', async () => {
 
   expect(await findText('Accept the invitation to join the chat')).toBeOnTheScreen();
 });
+
+test('stops refetching once the socket has reported lost access', async () => {
+  await renderChat();
+  await findText(LATEST_MESSAGE.text);
+  const [socket] = server.listOpenSockets(`/live${BOOKING_PATH}`);
+  server.setError(LIST_ROUTE, 404, 'not_found');
+  await act(async () => socket.close(4404));
+  await findText('You’re not in this game any more.');
+  const requestCount = server.listRequests(LIST_ROUTE).length;
+
+  await act(async () => socket.close(4404));
+
+  expect(server.listRequests(LIST_ROUTE)).toHaveLength(requestCount);
+});

@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Chip, ScrollRow } from '@/components/Chip';
 import { Column } from '@/components/Layout';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
@@ -16,6 +14,7 @@ import { t } from '@/i18n';
 import { AboutSection } from './AboutSection';
 import { ClubHeader, ClubTitle } from './ClubHeader';
 import { CourtsControls, CourtsSection, GridSkeleton } from './CourtsSection';
+import { SectionTabs } from './SectionTabs';
 import { useClub } from './useClub';
 import { SECTIONS, useClubParams } from './useClubParams';
 import { useLiveClub } from './useLiveClub';
@@ -40,8 +39,8 @@ export function ClubDetailScreen(): ReactElement {
   const isLive = useLiveClub(params.id);
   const isOnline = useIsOnline();
   const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_PHOTOS;
-  // The rounded edge of the photo header is the toolbar's top padding.
-  const isBelowPhotos = isOnline && !isCompact;
+  // The offline banner replaces the photo header's rounded edge, which pads the title.
+  const isTitleBelowBanner = !isOnline && !isCompact;
   return (
     <Screen
       header={<ClubHeader club={query.data} isCompact={isCompact} />}
@@ -50,18 +49,9 @@ export function ClubDetailScreen(): ReactElement {
       <QueryState query={query} skeleton={<ClubDetailSkeleton />}>
         {(club) => (
           <>
-            <Column gap="xs" style={[styles.toolbar, isBelowPhotos && styles.belowPhotos]}>
+            <Column gap="xs" style={[styles.toolbar, isTitleBelowBanner && styles.belowBanner]}>
               {!isCompact && <ClubTitle club={club} isLive={isLive} />}
-              <ScrollRow>
-                {SECTIONS.map((section) => (
-                  <Chip
-                    key={section}
-                    label={t(`clubs.sections.${section}`)}
-                    isSelected={section === params.section}
-                    onPress={() => router.setParams({ section })}
-                  />
-                ))}
-              </ScrollRow>
+              <SectionTabs selectedSection={params.section} />
               {params.section === 'courts' && <CourtsControls params={params} />}
             </Column>
             {params.section === 'courts' && <CourtsSection club={club} params={params} />}
@@ -76,6 +66,6 @@ export function ClubDetailScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: Spacing.lg, paddingTop: Spacing.sm },
-  belowPhotos: { paddingTop: 0 },
+  toolbar: { paddingHorizontal: Spacing.lg },
+  belowBanner: { paddingTop: Spacing.sm },
 });
