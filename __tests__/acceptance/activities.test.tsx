@@ -5,14 +5,9 @@ import { payThroughScreen } from '../support/payment';
 import { findControl, findText, matchText, pressControl } from '../support/queries';
 import { openApp, server } from '../support/realServer';
 
-async function sumLedger(field) {
-  const entries = await server.listLedgerEntries();
-  return entries.reduce((sum, entry) => sum + entry[field], 0);
-}
-
 test('a player registers for a class and pays its fee', async () => {
   const player = await server.createPlayer('Neta Bar');
-  const chargedBefore = await sumLedger('chargedAgorot');
+  const chargedBefore = await server.sumLedger('chargedAgorot');
   const device = await openApp('/play?section=activities', player);
 
   await pressControl('Bandeja and Smash Clinic');
@@ -21,7 +16,7 @@ test('a player registers for a class and pays its fee', async () => {
   await payThroughScreen(device, '₪90.00');
 
   expect(await findText('Registered')).toBeOnTheScreen();
-  expect(await sumLedger('chargedAgorot')).toBe(chargedBefore + 9000);
+  expect(await server.sumLedger('chargedAgorot')).toBe(chargedBefore + 9000);
 });
 
 test('a registration appears in My bookings', async () => {
@@ -38,7 +33,7 @@ test('a late cancellation refunds the amount that was shown', async () => {
   const activity = await findActivity(player, 'Bandeja and Smash Clinic');
   await registerAndPay(player, activity);
   await server.setTime('2027-01-10T22:00:00+02:00');
-  const refundedBefore = await sumLedger('refundedAgorot');
+  const refundedBefore = await server.sumLedger('refundedAgorot');
   await openApp(`/activities/${activity.id}`, player);
 
   await pressControl('Cancel registration');
@@ -46,7 +41,7 @@ test('a late cancellation refunds the amount that was shown', async () => {
 
   await findText('You cancelled your registration');
   await server.setTime('2027-01-10T22:05:00+02:00');
-  expect(await sumLedger('refundedAgorot')).toBe(refundedBefore + 4500);
+  expect(await server.sumLedger('refundedAgorot')).toBe(refundedBefore + 4500);
 });
 
 describe('a tournament of four pairs', () => {

@@ -1,4 +1,4 @@
-import { applyBookingChange, getBookingBreakdown, quoteBookingChange } from '@/api/generated';
+import { getBookingBreakdown } from '@/api/generated';
 import { HOUR_MS } from '@/utils/time';
 
 import { bookGame } from '../../dev/testServer/bookGame';
@@ -6,7 +6,7 @@ import { SAMPLE_PHONES } from '../../dev/testServer/TestServer';
 import { payThroughScreen } from '../support/payment';
 import { fillField, findControl, findText, pressControl } from '../support/queries';
 import { openApp, server } from '../support/realServer';
-import { findSeat } from '../support/seats';
+import { findSeat, typeInvitee } from '../support/seats';
 
 let noa, omer, dana, eli;
 
@@ -24,21 +24,9 @@ function setHoursBeforeStart(booking, hours) {
   return server.setTime(Date.parse(booking.slot.start) - hours * HOUR_MS);
 }
 
-async function typeInvitee(name, phone = server.generatePhone()) {
-  await pressControl('Type a mobile number');
-  await fillField('Name', name);
-  await fillField('Mobile number', phone);
-  await pressControl('Add to the game');
-}
-
 async function openAdditionPicker() {
   await pressControl('Players');
   await pressControl('Add a player');
-}
-
-async function applyChangeThroughApi({ client }, { id }, change) {
-  const { data: quote } = await quoteBookingChange({ client, path: { id }, body: { change } });
-  await applyBookingChange({ client, path: { id }, body: { change, quoteId: quote.quoteId } });
 }
 
 async function listRefundAmounts(player, { id }) {
@@ -95,7 +83,7 @@ test('replacing a player by phone number offers the new seat’s link', async ()
   await pressControl('Omer, ₪125.00');
   await pressControl('Remove from the game');
   await pressControl('Replace Omer and keep the split');
-  await typeInvitee('Gil');
+  await typeInvitee('Gil', server.generatePhone());
   await pressControl('Replace and invite');
   await pressControl('Send link to Gil');
 
@@ -178,9 +166,9 @@ test('a fifth player is refused', async () => {
   await openBooking(booking);
   await openAdditionPicker();
   const invitees = [{ userId: eli.user.id }];
-  await applyChangeThroughApi(noa, booking, { type: 'add_players', invitees });
+  await noa.applyChange(booking.id, { type: 'add_players', invitees });
 
-  await typeInvitee('Gil');
+  await typeInvitee('Gil', server.generatePhone());
 
   expect(await findText('This game already has four players.')).toBeOnTheScreen();
 });
@@ -210,7 +198,7 @@ test('a removed player’s open screen stops showing the booking', async () => {
   await openBooking(booking, omer);
   await findText('Confirmed');
 
-  await applyChangeThroughApi(noa, booking, {
+  await noa.applyChange(booking.id, {
     type: 'remove_player',
     shareId: booking.shares[1].id,
   });

@@ -1,12 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import {
-  applyBookingChange,
-  getChatSummary,
-  listMessages,
-  quoteBookingChange,
-  sendMessage,
-} from '@/api/generated';
+import { getChatSummary, listMessages, sendMessage } from '@/api/generated';
 
 import { fillField, findControl, findText, pressControl, queryText } from '../support/queries';
 import { openApp, server } from '../support/realServer';
@@ -96,11 +90,8 @@ test('a message can be reported', async () => {
 
 test('a removed player loses the open chat', async () => {
   await openChatAsFriend();
-  const { client } = organiser;
-  const change = { type: 'remove_player', shareId: booking.shares[1].id };
-  const { data: quote } = await quoteBookingChange({ client, path, body: { change } });
 
-  await applyBookingChange({ client, path, body: { change, quoteId: quote.quoteId } });
+  await organiser.applyChange(booking.id, { type: 'remove_player', shareId: booking.shares[1].id });
 
   await findText('You’re not in this game any more');
   expect(queryText('Who brings the balls?')).not.toBeOnTheScreen();

@@ -5,6 +5,7 @@ import { findActivity, registerAndPay } from '../../dev/testServer/activities';
 import { readCache, waitUntilCached } from '../support/cache';
 import { findControl, findText, pressControl, queryText } from '../support/queries';
 import { openApp, server } from '../support/realServer';
+import { signOutThroughSettings } from '../support/signIn';
 
 let organiser;
 let booking;
@@ -77,10 +78,7 @@ test('booking is enabled again on reconnect', async () => {
 
 test('the next account on the phone sees none of the cached bookings', async () => {
   act(() => router.push('/settings'));
-  await pressControl('Sign out');
-  await findText('Sign out?');
-  await pressControl('Sign out');
-  await findControl('Send me a code');
+  await signOutThroughSettings();
   await waitFor(() => expect(readCache(device)).not.toContain(booking.id));
 
   await restartOffline('/bookings', await server.createPlayer('Guy Amir'));

@@ -15,11 +15,6 @@ async function saveCard() {
   await player.payShare((await bookCourt()).id, { saveCard: true });
 }
 
-async function getChargedTotal() {
-  const entries = await server.listLedgerEntries();
-  return entries.reduce((total, { chargedAgorot }) => total + chargedAgorot, 0);
-}
-
 beforeEach(async () => {
   player = await server.createPlayer('Neta Bar');
   booking = await bookCourt();
@@ -47,7 +42,7 @@ test('a card is saved when the user chooses to', async () => {
 
 test('a double tap charges a saved card once', async () => {
   await saveCard();
-  const previousTotal = await getChargedTotal();
+  const previousTotal = await server.sumLedger('chargedAgorot');
   await openApp(`/bookings/${booking.id}/pay`, player);
   const button = await findControl('Pay ₪62.50', 'button', { disabled: false });
 
@@ -55,7 +50,7 @@ test('a double tap charges a saved card once', async () => {
   fireEvent.press(button);
 
   await findText('Payment complete');
-  expect(await getChargedTotal()).toBe(previousTotal + 6250);
+  expect(await server.sumLedger('chargedAgorot')).toBe(previousTotal + 6250);
 });
 
 test('a declined payment succeeds with another card on the same form', async () => {

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { disputeResult, getStats, listNotifications } from '@/api/generated';
 
 import { playSinglesGame, submitOrganiserWin } from '../../dev/testServer/results';
 import { SAMPLE_PHONES } from '../../dev/testServer/TestServer';
+import { waitUntilCached } from '../support/cache';
 import { findText, pressControl } from '../support/queries';
 import { openApp, server } from '../support/realServer';
 import { enterGames } from '../support/score';
@@ -26,9 +27,7 @@ describe('statistics', () => {
 
   test('stay readable after an offline restart', async () => {
     const device = await openApp('/me', noa);
-    await waitFor(async () =>
-      expect(await device.cacheStorage.getItem('reva.queryCache')).toContain('levelTrend'),
-    );
+    await waitUntilCached(device, 'levelTrend');
     screen.unmount();
     device.setOnline(false);
 

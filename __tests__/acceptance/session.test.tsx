@@ -3,21 +3,19 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { getProfile, requestSmsCode, signOut } from '@/api/generated';
 
 import { SAMPLE_PHONES } from '../../dev/testServer/TestServer';
+import { readCache, waitUntilCached } from '../support/cache';
 import { fillField, findControl, findText, pressControl } from '../support/queries';
 import { openApp, server } from '../support/realServer';
-import { finishProfileSetup, verifyPhoneThroughScreen } from '../support/signIn';
+import {
+  finishProfileSetup,
+  signOutThroughSettings,
+  verifyPhoneThroughScreen,
+} from '../support/signIn';
 
 async function signUp(phone) {
   await verifyPhoneThroughScreen(server, phone);
   await fillField('Your name', 'Neta Bar');
   await finishProfileSetup();
-}
-
-async function signOutThroughSettings() {
-  await pressControl('Sign out');
-  await findText('Sign out?');
-  await pressControl('Sign out');
-  await findControl('Send me a code');
 }
 
 function waitForRevocation({ client }) {
@@ -94,13 +92,12 @@ test('sign-out revokes the session', async () => {
 });
 
 test('sign-out removes the cached profile', async () => {
-  const { cacheStorage } = await openApp('/settings', await server.createPlayer('Neta Bar'));
-  const readCache = async () => (await cacheStorage.getItem('reva.queryCache')) ?? '';
-  await waitFor(async () => expect(await readCache()).toContain('Neta Bar'));
+  const device = await openApp('/settings', await server.createPlayer('Neta Bar'));
+  await waitUntilCached(device, 'Neta Bar');
 
   await signOutThroughSettings();
 
-  await waitFor(async () => expect(await readCache()).not.toContain('Neta Bar'));
+  await waitFor(() => expect(readCache(device)).not.toContain('Neta Bar'));
 });
 
 test('an offline sign-out revokes the session once the connection returns', async () => {

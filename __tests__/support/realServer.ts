@@ -1,4 +1,5 @@
 import { createServerConnection } from '@/device/server';
+import { recordServerTime } from '@/stores/serverClock';
 
 import { TestServer } from '../../dev/testServer/TestServer';
 import { renderApp } from './renderApp';
@@ -12,6 +13,7 @@ beforeAll(async () => {
 
 afterAll(() => server.stop());
 
-export function openApp(route, player, device) {
+export async function openApp(route, player, device) {
+  recordServerTime(await server.getTime());
   return renderApp(createServerConnection(server.url), route, { player, device });
 }

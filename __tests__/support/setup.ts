@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+import { resetDeviceClock } from './clock';
+
 jest.mock('axios', () => globalThis.nodeAxios);
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
@@ -44,3 +46,5 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+beforeEach(resetDeviceClock);

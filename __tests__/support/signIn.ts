@@ -1,4 +1,4 @@
-import { fillField, findText, pressControl } from './queries';
+import { fillField, findControl, findText, pressControl } from './queries';
 
 /** Requests an SMS code on the current screen and enters the one that `server` sent. */
 export async function verifyPhoneThroughScreen(server, phone) {
@@ -17,4 +17,11 @@ export async function finishProfileSetup() {
   await findText('Your game');
   await pressControl('Continue');
   await pressControl('Start playing');
+}
+
+export async function signOutThroughSettings() {
+  await pressControl('Sign out');
+  await findText('Sign out?');
+  await pressControl('Sign out');
+  await findControl('Send me a code');
 }

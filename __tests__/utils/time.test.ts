@@ -1,6 +1,4 @@
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/he.js';
+import '@/i18n/pluralRules';
 
 import { i18n } from '@/i18n';
 import { recordServerTime } from '@/stores/serverClock';

@@ -1,7 +1,7 @@
 import { t } from '@/i18n';
 
 import { test } from '../playwright/fixtures';
-import { fillUsualTime } from '../testServer/rebooking';
+import { holdRebookingSlots } from '../testServer/rebooking';
 import { SAMPLE_PHONES } from '../testServer/TestServer';
 
 test('home', async ({ preview, server }) => {
@@ -12,7 +12,7 @@ test('home', async ({ preview, server }) => {
   await preview.getControl(t('rebooking.bookAgain')).scrollIntoViewIfNeeded();
   await preview.captureScreen('home-book-again');
 
-  await fillUsualTime(server, noa);
+  await holdRebookingSlots(server, noa);
   await preview.getControl(t('rebooking.bookAgain')).click();
   await preview.getText(t('rebooking.timeTaken')).waitFor();
   await preview.captureScreen('home-book-again-alternatives');

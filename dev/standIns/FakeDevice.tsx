@@ -43,6 +43,7 @@ export class FakeDevice {
   calendarOutcome: Awaited<ReturnType<CalendarWriter['addEvent']>> = 'saved';
   openPageUrl: string | null = null;
   hasOpenedSettings = false;
+  canShare = true;
   readonly calendarEvents: CalendarEvent[] = [];
   readonly sharedTexts: string[] = [];
   readonly sharedVideoUrls: string[] = [];
@@ -100,6 +101,7 @@ export class FakeDevice {
       server,
       shareSheet: {
         shareText: async (message) => {
+          if (!this.canShare) throw new Error('FakeDevice.canShare is false');
           this.sharedTexts.push(message);
         },
         shareVideo: async (url) => {

@@ -9,7 +9,7 @@ import type { AppleCredential, AppleSignIn, ServerConnection } from '@/services/
 const BUTTON_LABELS = { en: 'Sign in with Apple', he: 'התחברות עם Apple' };
 
 /** The Apple ID that every fake device is signed in to. */
-export const APPLE_USER = { subject: 'fake-device-user', fullName: 'Tamar Golan' };
+const APPLE_USER = { subject: 'fake-device-user', fullName: 'Tamar Golan' };
 
 function FakeAppleButton({ onPress }: { onPress: () => void }): ReactElement {
   const label = BUTTON_LABELS[getLanguage()];

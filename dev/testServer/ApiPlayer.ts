@@ -1,6 +1,8 @@
 import {
+  applyBookingChange,
   type Booking,
   type BookingRequest,
+  type ChangeQuoteRequest,
   type Club,
   createBooking,
   createPayment,
@@ -10,6 +12,7 @@ import {
   type Payment,
   type PaymentRequest,
   type Profile,
+  quoteBookingChange,
   type Slot,
 } from '@/api/generated';
 import { type Client, createClient } from '@/api/generated/client';
@@ -75,6 +78,12 @@ export class ApiPlayer {
 
   async getBooking(id: string): Promise<Booking> {
     return (await getBooking({ client: this.client, path: { id } })).data;
+  }
+
+  async applyChange(bookingId: string, change: ChangeQuoteRequest['change']): Promise<void> {
+    const options = { client: this.client, path: { id: bookingId } };
+    const { data: quote } = await quoteBookingChange({ ...options, body: { change } });
+    await applyBookingChange({ ...options, body: { change, quoteId: quote.quoteId } });
   }
 
   async payWithCardForm(body: PaymentRequest): Promise<Payment> {

@@ -82,6 +82,10 @@ export class TestServer {
     return new ApiPlayer(this, token, (await updateProfile({ client, body })).data);
   }
 
+  async getTime(): Promise<string> {
+    return (await this.devApi.get('/clock')).data.now;
+  }
+
   /** Moves the server's clock, and resolves once every due job has run. */
   async setTime(time: string | number): Promise<void> {
     await this.devApi.post('/clock', { now: new Date(time).toISOString() });
@@ -97,5 +101,10 @@ export class TestServer {
 
   async listLedgerEntries(): Promise<LedgerEntry[]> {
     return (await this.devApi.get('/ledger')).data.items;
+  }
+
+  async sumLedger(field: 'chargedAgorot' | 'refundedAgorot'): Promise<number> {
+    const entries = await this.listLedgerEntries();
+    return entries.reduce((sum, entry) => sum + entry[field], 0);
   }
 }

@@ -18,8 +18,7 @@ export async function playSinglesGame(
 ): Promise<SinglesGame> {
   const organiser = await server.createPlayer(organiserName);
   const opponent = await server.createPlayer(opponentName);
-  const { data: clock } = await server.devApi.get('/clock');
-  const date = addDays(getLocalDate(clock.now), 1);
+  const date = addDays(getLocalDate(await server.getTime()), 1);
   const booking = await bookGame(organiser, [opponent], { date });
   await server.setTime(getEndTime(booking.slot));
   return { booking, organiser, opponent };

@@ -1,10 +1,7 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 
-import type { KeyValueStorage, NetworkMonitor } from '@/services/interfaces';
+import type { NetworkMonitor } from '@/services/interfaces';
 import { DAY_MS } from '@/utils/time';
 
 import { getErrorStatus, isRefusal } from './errors';
@@ -19,7 +16,10 @@ declare module '@tanstack/react-query' {
 }
 
 const STALE_TIME_MS = 10_000;
-const MAX_CACHE_AGE_MS = 21 * DAY_MS;
+export const MAX_CACHE_AGE_MS = 21 * DAY_MS;
+
+/** For data that is valid only while it is on screen, such as a quote or a signed URL. */
+export const UNCACHED_QUERY_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
 
 export function invalidateTags(queryClient: QueryClient, tags: string[]): void {
   for (const tag of tags) void queryClient.invalidateQueries({ queryKey: [{ tags: [tag] }] });
@@ -51,21 +51,4 @@ export function createQueryClient(network: NetworkMonitor): QueryClient {
     }),
   });
   return queryClient;
-}
-
-export function createPersistOptions(
-  storage: KeyValueStorage,
-): PersistQueryClientProviderProps['persistOptions'] {
-  return {
-    persister: createAsyncStoragePersister({ storage, key: 'reva.queryCache' }),
-    maxAge: MAX_CACHE_AGE_MS,
-    buster: Constants.expoConfig?.version,
-    dehydrateOptions: {
-      // The default drops a query whose latest refresh failed, which is when its data is needed.
-      shouldDehydrateQuery: ({ state, meta }) =>
-        meta?.isPersisted !== false &&
-        Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS &&
-        !isRefusal(state.error),
-    },
-  };
 }

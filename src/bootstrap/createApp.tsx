@@ -1,7 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/he.js';
+import '@/i18n/pluralRules';
 
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useFonts } from 'expo-font';
@@ -9,8 +6,9 @@ import { ExpoRoot } from 'expo-router';
 import { type ComponentProps, type ComponentType, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { createPersistOptions } from '@/api/cachePersistence';
 import { configureApiClient } from '@/api/client';
-import { createPersistOptions, createQueryClient } from '@/api/queryClient';
+import { createQueryClient } from '@/api/queryClient';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { restoreLanguage } from '@/i18n/language';
 import { type AppServices, ServicesContext } from '@/services/context';
@@ -33,24 +31,32 @@ export function createApp(
     resetAccountStores();
   }
 
+  async function restoreState(): Promise<void> {
+    await Promise.all([restoreSession(services.secureStorage), restoreLanguage(services)]);
+    if (!useSessionStore.getState().session) {
+      // The app may have been killed between a sign-out and the removal of its cache.
+      await persistOptions.persister.removeClient();
+    }
+  }
+
   return function App({ location }) {
     const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
     const [isRestored, setIsRestored] = useState(false);
 
     useEffect(() => {
-      async function restoreState(): Promise<void> {
-        await Promise.all([restoreSession(services.secureStorage), restoreLanguage(services)]);
-        if (!useSessionStore.getState().session) {
-          // The app may have been killed between a sign-out and the removal of its cache.
-          await persistOptions.persister.removeClient();
-        }
-        setIsRestored(true);
-      }
-      void restoreState();
+      restoreState()
+        .catch((error) => console.warn('Restoring the stored state failed', error))
+        .finally(() => setIsRestored(true));
+    }, []);
+
+    useEffect(() => {
+      if (!isRestored) return;
       return useSessionStore.subscribe(({ session }, previous) => {
         if (previous.session && !session) clearAccountData();
+        // A late response for the previous account can have written to the cache since sign-out.
+        if (!previous.session && session) queryClient.removeQueries();
       });
-    }, []);
+    }, [isRestored]);
 
     if (!isRestored || !(hasLoadedFonts || fontError)) return null;
     return (

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { formatDate, formatDay, getLocalDate } from '@/utils/time';
+import { formatDate, formatDay, getLocalDate, getYear } from '@/utils/time';
 
 import { ListCard } from './Card';
 import { Column } from './Layout';
@@ -26,8 +26,8 @@ export function groupByDay<Item extends { createdAt: string }>(items: Item[]): D
 
 /** One day's rows in a card, below the name of the day. */
 export function DayGroup({ date, children }: { date: string; children: ReactNode }): ReactElement {
-  const year = date.slice(0, 4);
-  const isCurrentYear = getLocalDate().startsWith(year);
+  const year = getYear(date);
+  const isCurrentYear = year === getYear();
   return (
     <Column gap="sm">
       <Text role="heading" variant="label" color="textMuted">

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PlayerSummary } from '@/api/generated';
-import { formatFirstName, formatLevel } from '@/utils/text';
+import { formatLevel } from '@/utils/levels';
+import { formatFirstName } from '@/utils/text';
 
 import { Avatar } from './Avatar';
 import { Column, Row } from './Layout';

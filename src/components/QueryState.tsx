@@ -8,13 +8,7 @@ import { openTab } from '@/utils/navigation';
 import { EmptyState } from './EmptyState';
 import { SkeletonGroup } from './Skeleton';
 
-export function ErrorState({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => unknown;
-}): ReactElement {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
   const action =
     getErrorCode(error) === 'not_found'
       ? { label: t('common.goHome'), onPress: () => openTab('/') }

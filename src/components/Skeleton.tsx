@@ -38,15 +38,25 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElem
   );
 }
 
+export function QuickActionsSkeleton(): ReactElement {
+  return (
+    <Row justify="space-around">
+      {Array.from({ length: 4 }, (_, index) => (
+        <Skeleton key={index} height={50} width={50} />
+      ))}
+    </Row>
+  );
+}
+
 /** Pads and pulses the skeletons of one screen, and announces them as one element. */
 export function SkeletonGroup({ children }: { children: ReactNode }): ReactElement {
   const [opacity] = useState(() => new Animated.Value(1));
   const isMotionReduced = useIsMotionReduced();
   useEffect(() => {
     if (isMotionReduced) return;
-    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
+    const createFade = (toValue: number): Animated.CompositeAnimation =>
       Animated.timing(opacity, { toValue, duration: PULSE_DURATION_MS, useNativeDriver: true });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
+    const pulse = Animated.loop(Animated.sequence([createFade(0.5), createFade(1)]));
     pulse.start();
     return () => pulse.stop();
   }, [isMotionReduced, opacity]);

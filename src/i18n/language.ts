@@ -7,18 +7,22 @@ import type { Unsubscribe } from '@/services/interfaces';
 
 import { getLanguage, i18n, isRtl } from '.';
 
-export const LANGUAGE_STORAGE_KEY = 'reva.language';
+const LANGUAGE_STORAGE_KEY = 'reva.language';
 
-/** Stores the language. On a phone the direction change then reloads the app. */
-export async function changeLanguage(services: AppServices, language: Language): Promise<void> {
-  await services.cacheStorage.setItem(LANGUAGE_STORAGE_KEY, language);
+async function applyLanguage(services: AppServices, language: Language): Promise<void> {
   await i18n.changeLanguage(language);
   await services.localization.applyDirection(isRtl());
 }
 
+/** Stores the language. On a phone the direction change then reloads the app. */
+export async function changeLanguage(services: AppServices, language: Language): Promise<void> {
+  await services.cacheStorage.setItem(LANGUAGE_STORAGE_KEY, language);
+  await applyLanguage(services, language);
+}
+
 export async function restoreLanguage(services: AppServices): Promise<void> {
   const stored = zLanguage.safeParse(await services.cacheStorage.getItem(LANGUAGE_STORAGE_KEY));
-  await changeLanguage(services, stored.data ?? services.localization.getDeviceLanguage());
+  await applyLanguage(services, stored.data ?? services.localization.getDeviceLanguage());
 }
 
 function subscribeToLanguage(listener: () => void): Unsubscribe {

@@ -1,3 +1,5 @@
+import { getErrorMessage } from '@/api/errors';
+
 import { createAccountStore } from './createAccountStore';
 
 interface Toast {
@@ -9,6 +11,10 @@ export const useToastStore = createAccountStore<{ toast: Toast | null }>({ toast
 
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   useToastStore.setState({ toast: { message, tone } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
 }
 
 export function hideToast(): void {

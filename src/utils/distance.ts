@@ -5,11 +5,12 @@ const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {
-  const haversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+  const computeHaversine = (degrees: number): number =>
+    Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
   const latitudeFactor =
     Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
   const halfChordSquared =
-    haversine(to.lat - from.lat) + latitudeFactor * haversine(to.lng - from.lng);
+    computeHaversine(to.lat - from.lat) + latitudeFactor * computeHaversine(to.lng - from.lng);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(halfChordSquared));
 }
 

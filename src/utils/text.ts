@@ -40,11 +40,3 @@ export function formatFullName({ displayName }: NamedPlayer): string {
 export function formatFirstName({ displayName }: NamedPlayer): string {
   return isolateName(displayName.split(' ')[0] || t('common.formerPlayer'));
 }
-
-export function formatLevel(level: number): string {
-  return level.toFixed(1);
-}
-
-export function formatLevelRange(levelMin: number, levelMax: number): string {
-  return isolateLtr(`${formatLevel(levelMin)}–${formatLevel(levelMax)}`);
-}

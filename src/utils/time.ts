@@ -9,7 +9,8 @@ import { getServerTime } from '@/stores/serverClock';
 
 import { isolateLtr } from './text';
 
-export const MINUTE_MS = 60_000;
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
@@ -28,6 +29,10 @@ function formatPattern(time: TimeValue, pattern: string): string {
 
 export function getLocalDate(time: TimeValue = getServerTime()): string {
   return formatPattern(time, 'yyyy-MM-dd');
+}
+
+export function getYear(time: TimeValue = getServerTime()): string {
+  return formatPattern(time, 'yyyy');
 }
 
 export function addDays(localDate: string, dayCount: number): string {
@@ -49,6 +54,11 @@ export function formatTimeRange(period: { start: string; durationMin: number }):
 /** Returns "18:30" for 1110. Values from 1440 wrap to the next day. */
 export function formatMinuteOfDay(minuteOfDay: number): string {
   return new Date(minuteOfDay * MINUTE_MS).toISOString().slice(11, 16);
+}
+
+/** Returns "17:00–23:00". */
+export function formatHours(hours: { startMin: number; endMin: number }): string {
+  return isolateLtr(`${formatMinuteOfDay(hours.startMin)}–${formatMinuteOfDay(hours.endMin)}`);
 }
 
 type DateStyle = keyof typeof common.datePatterns;

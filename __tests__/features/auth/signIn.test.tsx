@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { recordServerTime } from '@/stores/serverClock';
 
+import { freezeDeviceClock } from '../../support/clock';
 import { createFakeServer, renderScreen } from '../../support/fakeServer';
 import { fillField, findControl, findText, pressControl } from '../../support/queries';
 
@@ -116,12 +117,14 @@ test('submits the same code on retry after a timeout', async () => {
 });
 
 test('disables resending during the countdown', async () => {
+  freezeDeviceClock();
   await requestCode();
 
   expect(await findControl('New code in 0:')).toBeDisabled();
 });
 
 test('sends a new code after the countdown', async () => {
+  freezeDeviceClock();
   await requestCode();
   await findControl('New code in 0:');
   server.time = '2027-01-09T07:42:00Z';

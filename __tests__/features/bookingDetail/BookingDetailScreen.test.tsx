@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { useBookingDraftStore } from '@/stores/bookingDraft';
+
 import {
   buildCancellationQuote,
   buildRefundBreakdown,
@@ -10,11 +12,13 @@ import {
   buildClub,
   buildPaidShare,
   buildShare,
+  buildSlot,
   DANA,
   ELI,
   NOA,
   OMER,
 } from '../../../dev/fakeServer/fixtures/core';
+import { freezeDeviceClock } from '../../support/clock';
 import { createFakeServer, renderScreen } from '../../support/fakeServer';
 import { findControl, findText, pressControl, queryText } from '../../support/queries';
 import { findSeat } from '../../support/seats';
@@ -51,6 +55,7 @@ async function emitBookingUpdate() {
 }
 
 test('counts down to the hold deadline on the server’s clock', async () => {
+  freezeDeviceClock();
   server.time = '2027-01-10T05:07:05Z';
 
   await openBooking({ holdUntil: '2027-01-10T07:38:00Z' });
@@ -59,6 +64,7 @@ test('counts down to the hold deadline on the server’s clock', async () => {
 });
 
 test('counts down a joined seat’s claim instead of the hold', async () => {
+  freezeDeviceClock();
   await openAsGuest({ claimExpiresAt: '2027-01-09T07:50:55Z' });
 
   expect(await findText('We’re holding your seat')).toBeOnTheScreen();
@@ -132,6 +138,25 @@ test.each([true, false])('links to replay clips only if hasReplay, given %s', as
   await openBooking({ club: buildClub({ hasReplay }) });
 
   expect(queryText('Replay clips') !== null).toBe(hasReplay);
+});
+
+test('ignores a Book again offer that arrives after the user has left', async () => {
+  const slot = buildSlot();
+  let sendResponse;
+  server.setResponse(
+    `GET ${PATH}/rebooking-offer`,
+    () => new Promise((resolve) => (sendResponse = resolve)),
+  );
+  await openBooking({ state: 'cancelled', remainingAgorot: 0 });
+  await pressControl('Book again');
+  await pressControl('Back');
+  await findControl('Home', 'tab');
+
+  await act(async () =>
+    sendResponse({ start: slot.start, slot, playerCount: 2, invitees: [OMER], alternatives: [] }),
+  );
+
+  expect(useBookingDraftStore.getState().draft).toBeNull();
 });
 
 test('shows a failed refund on its seat', async () => {

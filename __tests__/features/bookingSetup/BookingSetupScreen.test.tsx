@@ -16,8 +16,10 @@ import {
   OMER,
 } from '../../../dev/fakeServer/fixtures/core';
 import { waitUntilCached } from '../../support/cache';
+import { freezeDeviceClock } from '../../support/clock';
 import { createFakeServer, renderScreen } from '../../support/fakeServer';
 import { fillField, findControl, findText, pressControl, queryText } from '../../support/queries';
+import { typeInvitee } from '../../support/seats';
 
 const SLOT = buildSlot();
 const QUOTE_ROUTE = `GET /slots/${SLOT.id}/quote`;
@@ -38,8 +40,6 @@ beforeEach(() => {
   server.setResponse(`GET /bookings/${BOOKING.id}`, BOOKING);
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 function renderSetup() {
   return renderScreen(server, `/book/${SLOT.id}`);
 }
@@ -54,13 +54,6 @@ async function confirmBooking() {
 async function openPhoneForm() {
   await pressControl('Open seat');
   await pressControl('Type a mobile number');
-}
-
-async function typeInvitee(name, phone) {
-  await openPhoneForm();
-  await fillField('Name', name);
-  await fillField('Mobile number', phone);
-  await pressControl('Add to the game');
 }
 
 async function pickContact(contactSelection) {
@@ -128,6 +121,7 @@ describe('players', () => {
   test('refuses an incomplete number beside its field', async () => {
     await renderSetup();
 
+    await pressControl('Open seat');
     await typeInvitee('Shir', '052-555');
 
     expect(await findText('That doesn’t look like a mobile number')).toBeOnTheScreen();
@@ -150,6 +144,7 @@ describe('players', () => {
     });
     await renderSetup();
     await pressControl('Invite Omer Katz');
+    await pressControl('Open seat');
     await typeInvitee('Shir', '03-555-0105');
     await findControl('Shir, ₪62.50');
 
@@ -208,6 +203,7 @@ describe('draft', () => {
     setSlotQuote(server, nextSlot);
     server.setError('POST /bookings', 409, 'slot_taken');
     await renderSetup();
+    await pressControl('Open seat');
     await typeInvitee('Shir', '052-555-0105');
     await findControl('Shir, ₪62.50');
     await confirmBooking();
@@ -279,7 +275,7 @@ describe('confirmation', () => {
     await findText('It may have gone through');
     server.setError(QUOTE_ROUTE, 409, 'slot_taken');
     server.setResponse('POST /bookings', BOOKING);
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    freezeDeviceClock(Date.now() + 60_000);
 
     act(() => device.setOnline(false));
     act(() => device.setOnline(true));

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMessage } from '../../../dev/fakeServer/fixtures/chat';
 import { buildBooking, buildPage, NOA } from '../../../dev/fakeServer/fixtures/core';
+import { waitUntilCached } from '../../support/cache';
 import { createFakeServer, renderScreen } from '../../support/fakeServer';
 import { fillField, findControl, findText, pressControl, queryText } from '../../support/queries';
 
@@ -101,9 +102,7 @@ test('shows a message once if the server stored it despite a timeout', async () 
 
 test('keeps a failed message after a restart', async () => {
   const device = await renderFailedMessage('On my way');
-  await waitFor(async () =>
-    expect(await device.cacheStorage.getItem('reva.queryCache')).toContain('On my way'),
-  );
+  await waitUntilCached(device, 'On my way');
   screen.unmount();
 
   await renderChat({ device });

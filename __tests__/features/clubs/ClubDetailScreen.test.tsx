@@ -168,6 +168,15 @@ test('sharing sends a link to the club', async () => {
   expect(device.sharedTexts).toEqual([expect.stringContaining(`/open${CLUB_PATH}`)]);
 });
 
+test('a failure of the share sheet is reported', async () => {
+  const device = await openGrid();
+  device.canShare = false;
+
+  await pressControl('Share');
+
+  expect(await findText('We couldn’t open sharing on this phone.')).toBeOnTheScreen();
+});
+
 describe('an alert on a taken cell', () => {
   async function submitAlert(cellName) {
     await openGrid();

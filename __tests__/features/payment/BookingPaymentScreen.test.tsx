@@ -17,6 +17,7 @@ import {
   buildSucceededPayment,
   CARD_FORM_URL,
 } from '../../../dev/fakeServer/fixtures/payments';
+import { freezeDeviceClock } from '../../support/clock';
 import { createFakeServer, renderScreen } from '../../support/fakeServer';
 import { findControl, findText, pressControl, queryText } from '../../support/queries';
 
@@ -102,6 +103,7 @@ describe('the explanation', () => {
     ['an expired claim', { claimExpiresAt: '2027-01-09T07:40:00Z' }, 'seat is no longer held'],
     ['a paid share', { state: 'paid', dueAgorot: 0 }, 'Nothing left to pay'],
   ])('fits %s', async (_name, shareFields, expectedText) => {
+    freezeDeviceClock();
     setOwnShare(shareFields);
 
     await renderScreen(server, PAY_PATH);

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@/api/generated';
 import type { MapCamera } from '@/services/media';
+import { clampValue } from '@/utils/numbers';
 
 export const TILE_SIZE = 256;
 export const MIN_ZOOM = 7;
@@ -18,10 +19,6 @@ export interface PositionedTile {
   size: number;
   /** From the centre of the view to the centre of the tile. */
   offset: Point;
-}
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
 }
 
 function projectPoint({ lat, lng }: Coordinates, zoom: number): Point {

@@ -6,9 +6,9 @@ import {
   cancelRegistrationMutation,
   getRegistrationRefundQuoteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { Button } from '@/components/Button';
+import { UNCACHED_QUERY_OPTIONS } from '@/api/queryClient';
 import { ListCard } from '@/components/Card';
-import { ErrorNotice } from '@/components/Notice';
+import { ConfirmationButtons } from '@/components/ConfirmationButtons';
 import { QueryState } from '@/components/QueryState';
 import { Sheet } from '@/components/Sheet';
 import { Skeleton } from '@/components/Skeleton';
@@ -56,8 +56,7 @@ export function CancelRegistrationSheet({
   const path = { id: registration.id };
   const query = useQuery({
     ...getRegistrationRefundQuoteOptions({ path }),
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_QUERY_OPTIONS,
   });
   const mutation = useMutation({
     ...cancelRegistrationMutation(),
@@ -67,19 +66,16 @@ export function CancelRegistrationSheet({
     },
   });
   const footer = query.data && (
-    <>
-      <ErrorNotice error={mutation.error} />
-      <Button
-        variant="destructive"
-        label={getConfirmLabel(query.data)}
-        requiresNetwork
-        isLoading={mutation.isPending}
-        onPress={() =>
-          mutation.mutate({ path, body: { expectedRefundAgorot: query.data.refundAgorot } })
-        }
-      />
-      <Button variant="plain" label={t('activities.cancel.keep')} onPress={onClose} />
-    </>
+    <ConfirmationButtons
+      confirmLabel={getConfirmLabel(query.data)}
+      cancelLabel={t('activities.cancel.keep')}
+      isPending={mutation.isPending}
+      error={mutation.error}
+      onConfirm={() =>
+        mutation.mutate({ path, body: { expectedRefundAgorot: query.data.refundAgorot } })
+      }
+      onCancel={onClose}
+    />
   );
   return (
     <Sheet title={t('activities.cancel.title')} onClose={onClose} footer={footer}>

@@ -4,7 +4,7 @@ import type { Activity } from '@/api/generated';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/hooks/useProfile';
 import { t } from '@/i18n';
-import { formatLevel, formatLevelRange } from '@/utils/text';
+import { formatLevel, formatLevelRange } from '@/utils/levels';
 
 import { useActivityStatus } from './status';
 
@@ -24,7 +24,7 @@ export function LevelMismatchText({
   return (
     <Text variant="caption" color="warningText" isCentered={isCentered}>
       {t('activities.levelMismatch', {
-        range: formatLevelRange(activity.levelMin, activity.levelMax),
+        range: formatLevelRange(activity),
         level: formatLevel(profile.level),
       })}
     </Text>

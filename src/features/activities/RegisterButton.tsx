@@ -2,7 +2,6 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Activity } from '@/api/generated';
 import {
   createRegistrationMutation,
@@ -10,7 +9,7 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { t } from '@/i18n';
-import { showToast } from '@/stores/toast';
+import { showErrorToast, showToast } from '@/stores/toast';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
@@ -43,7 +42,7 @@ export function RegisterButton({ activity, isSmall }: RegisterButtonProps): Reac
       if (registration.state === 'pending') openPayment();
       else showToast(t('activities.registered'));
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   if (activity.registration?.state === 'pending') {

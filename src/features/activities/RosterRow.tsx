@@ -7,7 +7,8 @@ import { ListRow } from '@/components/ListRow';
 import { StatusPill } from '@/components/StatusPill';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
-import { formatFirstName, formatFullName, formatLevel, joinDetails } from '@/utils/text';
+import { formatLevelLabel } from '@/utils/levels';
+import { formatFirstName, formatFullName, joinDetails } from '@/utils/text';
 
 interface RosterRowProps {
   player: PlayerSummary;
@@ -22,7 +23,7 @@ export function RosterRow({ player, partner }: RosterRowProps): ReactElement {
       leading={<Avatar name={player.displayName} />}
       title={formatFullName(player)}
       subtitle={joinDetails(
-        t('common.level', { level: formatLevel(player.level) }),
+        formatLevelLabel(player.level),
         partner && t('activities.roster.pairedWith', { name: formatFirstName(partner) }),
       )}
       trailing={isUser ? <StatusPill label={t('common.you')} /> : undefined}

@@ -1,16 +1,16 @@
 import type { Activity } from '@/api/generated';
 import { t } from '@/i18n';
+import { formatLevelRangeLabel, MAX_LEVEL, MIN_LEVEL } from '@/utils/levels';
 import { formatMoney } from '@/utils/money';
-import { formatLevelRange } from '@/utils/text';
 import { formatTimeRange, MINUTE_MS } from '@/utils/time';
 
 export function formatFee(feeAgorot: number): string {
   return feeAgorot === 0 ? t('activities.free') : formatMoney(feeAgorot);
 }
 
-export function formatActivityLevels({ levelMin, levelMax }: Activity): string {
-  if (levelMin === 1 && levelMax === 7) return t('activities.allLevels');
-  return t('common.level', { level: formatLevelRange(levelMin, levelMax) });
+export function formatActivityLevels(activity: Activity): string {
+  const isForAllLevels = activity.levelMin === MIN_LEVEL && activity.levelMax === MAX_LEVEL;
+  return isForAllLevels ? t('activities.allLevels') : formatLevelRangeLabel(activity);
 }
 
 export function formatActivityHours({ start, end }: Activity): string {

@@ -1,6 +1,7 @@
 import type { Activity } from '@/api/generated';
 import { useProfile } from '@/hooks/useProfile';
 import { useServerTime } from '@/hooks/useServerTime';
+import { isLevelInRange } from '@/utils/levels';
 
 /** What an activity means to the user right now. */
 export type ActivityStatus =
@@ -23,7 +24,7 @@ function getActivityStatus(activity: Activity, now: number, level?: number): Act
   if (activity.state === 'drawn' || now >= Date.parse(activity.registrationDeadline))
     return 'closed';
   if (activity.registeredCount >= activity.capacity) return 'full';
-  if (level && (level < activity.levelMin || level > activity.levelMax)) return 'levelMismatch';
+  if (level && !isLevelInRange(level, activity)) return 'levelMismatch';
   return 'open';
 }
 

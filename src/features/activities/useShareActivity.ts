@@ -1,14 +1,14 @@
 import type { Activity } from '@/api/generated';
+import { useShareText } from '@/hooks/useShareText';
 import { useShareUrl } from '@/hooks/useShareUrl';
 import { getLocalized, t } from '@/i18n';
-import { useServices } from '@/services/context';
 import { formatDate, formatTime } from '@/utils/time';
 
-export function useShareActivity(activity: Activity): () => Promise<void> {
-  const { shareSheet } = useServices();
+export function useShareActivity(activity: Activity): () => void {
+  const shareText = useShareText();
   const url = useShareUrl('activities', activity.id);
   return () =>
-    shareSheet.shareText(
+    shareText(
       t('activities.shareMessage', {
         title: getLocalized(activity, 'title'),
         club: getLocalized(activity.club, 'name'),

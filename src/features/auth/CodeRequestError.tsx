@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { t } from '@/i18n';
-import { formatDuration } from '@/utils/time';
+import { formatDuration, SECOND_MS } from '@/utils/time';
 
 /** The part of a mutation that the code forms show. */
 export interface RequestState {
@@ -20,7 +20,7 @@ export function CodeRequestError({ error }: Pick<RequestState, 'error'>): ReactE
     <Notice
       tone="error"
       icon="time-outline"
-      title={t('auth.tooManyCodes', { duration: formatDuration(retryAfterSeconds * 1000) })}
+      title={t('auth.tooManyCodes', { duration: formatDuration(retryAfterSeconds * SECOND_MS) })}
     />
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { showToast } from '@/stores/toast';
+import { SECOND_MS } from '@/utils/time';
 
 import { CodeRequestError } from './CodeRequestError';
 
@@ -17,7 +18,7 @@ interface ResendButtonProps {
 }
 
 export function ResendButton({ requestCode, onSent }: ResendButtonProps): ReactElement {
-  const now = useServerTime(1000);
+  const now = useServerTime(SECOND_MS);
   const [sentAt, setSentAt] = useState(now);
   const request = useMutation({
     mutationFn: requestCode,
@@ -28,7 +29,7 @@ export function ResendButton({ requestCode, onSent }: ResendButtonProps): ReactE
       onSent();
     },
   });
-  const remainingSeconds = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / 1000);
+  const remainingSeconds = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / SECOND_MS);
   const isWaiting = remainingSeconds > 0;
   const countdown = `0:${String(remainingSeconds).padStart(2, '0')}`;
   return (

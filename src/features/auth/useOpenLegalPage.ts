@@ -1,7 +1,6 @@
-import { getErrorMessage } from '@/api/errors';
 import { getLegalLinks, type LegalLinks } from '@/api/generated';
 import { useServices } from '@/services/context';
-import { showToast } from '@/stores/toast';
+import { showErrorToast } from '@/stores/toast';
 
 /** Returns a function that opens a page whose address is in the server's configuration. */
 export function useOpenLegalPage(): (link: keyof LegalLinks) => Promise<void> {
@@ -11,7 +10,7 @@ export function useOpenLegalPage(): (link: keyof LegalLinks) => Promise<void> {
       const { data } = await getLegalLinks();
       await browser.openPage(data[link]);
     } catch (error) {
-      showToast(getErrorMessage(error), 'error');
+      showErrorToast(error);
     }
   };
 }

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { Booking } from '@/api/generated';
 import { ListCard } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { listPhoneInvitations } from '@/features/bookings/shares';
 import { t } from '@/i18n';
 
 import { OccupantRow } from './OccupantRow';
-import { listPhoneInvitations } from './seats';
 import { SendLinkButton } from './SendLinkButton';
 
 /** Reva sends no message to an invited number, so the organiser passes on each seat's link. */

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Avatar, OpenSeatAvatar } from '@/components/Avatar';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
-import { getAvatarName } from '@/features/bookings/shares';
+import { getAvatarName, getOccupantName, type Occupant } from '@/features/bookings/shares';
 import { useUserId } from '@/stores/session';
-
-import { getOccupantName, type Occupant } from './seats';
 
 const AVATAR_SIZE = 38;
 

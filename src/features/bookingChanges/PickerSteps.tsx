@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import type { Booking, Share } from '@/api/generated';
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { hasOpenSeat } from '@/features/bookings/status';
 import { InviteePicker } from '@/features/bookingSetup/InviteePicker';
 import type { PickedInvitee } from '@/features/bookingSetup/invitees';
 import { t } from '@/i18n';
 
-import { hasOpenSeat } from './seats';
 import type { ChangeDraft } from './steps';
 import { useGameSharing } from './useGameSharing';
 

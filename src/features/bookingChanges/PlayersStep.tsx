@@ -5,14 +5,15 @@ import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { Hint } from '@/components/Notice';
 import { getShareStatus } from '@/features/bookings/shares';
+import { canManageSeats, countVacancies } from '@/features/bookings/status';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
+import { formatLevelLabel } from '@/utils/levels';
 import { formatMoney } from '@/utils/money';
-import { formatLevel, joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/text';
 
 import { OccupantRow } from './OccupantRow';
-import { countVacancies, isUpcoming } from './seats';
 import type { OpenStep } from './steps';
 
 interface PlayersStepProps {
@@ -26,7 +27,7 @@ function describeSeat(booking: Booking, share: Share): string {
   return joinDetails(
     share.userId === booking.organiserId && t('bookingChanges.players.organiser'),
     share.seatState === 'invited' && t('bookingChanges.players.invited'),
-    share.player && t('common.level', { level: formatLevel(share.player.level) }),
+    share.player && formatLevelLabel(share.player.level),
     getShareStatus(share),
   );
 }
@@ -38,7 +39,7 @@ export function PlayersStep({
 }: PlayersStepProps): ReactElement {
   const userId = useUserId();
   const now = useServerTime();
-  const canManage = booking.organiserId === userId && isUpcoming(booking, now);
+  const canManage = canManageSeats(booking, userId, now);
   const isFull = countVacancies(booking) === 0;
 
   function getRowAction(share: Share): (() => void) | undefined {

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { getSeatTitle } from '@/features/bookings/shares';
+import { countVacancies } from '@/features/bookings/status';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 
 import type { PreviewProps } from './PreviewStep';
-import { countVacancies } from './seats';
 import { type ChangeDraft, type ChangeStep, listPicks } from './steps';
 
 function findPickerStep(draft: ChangeDraft): ChangeStep | null {

@@ -5,7 +5,7 @@ import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { t } from '@/i18n';
-import { formatLevel } from '@/utils/text';
+import { formatLevelLabel } from '@/utils/levels';
 
 import type { OpenStep } from './steps';
 import { useGameSharing } from './useGameSharing';
@@ -34,7 +34,7 @@ export function SeatStep({
         <ListRow
           icon="person"
           title={t('bookingChanges.seat.profile')}
-          subtitle={t('common.level', { level: formatLevel(player.level) })}
+          subtitle={formatLevelLabel(player.level)}
           onPress={() => onOpenProfile(player.id)}
         />
       )}

@@ -11,15 +11,11 @@ import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { RadioRow } from '@/components/ListRow';
 import { ErrorNotice, Hint } from '@/components/Notice';
-import {
-  getDefaultLevelRange,
-  type LevelRange,
-  LevelRangeField,
-} from '@/features/bookingSetup/LevelRangeField';
+import { hasOpenSeat } from '@/features/bookings/status';
+import { LevelRangeField } from '@/features/bookingSetup/LevelRangeField';
 import { t } from '@/i18n';
 import { showToast } from '@/stores/toast';
-
-import { hasOpenSeat } from './seats';
+import { getDefaultLevelRange, type LevelRange } from '@/utils/levels';
 
 export const VISIBILITY_ICONS = { private: 'lock-closed', open: 'earth' } as const;
 

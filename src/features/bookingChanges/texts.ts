@@ -1,11 +1,10 @@
 import type { Booking, ChangeQuote } from '@/api/generated';
-import { getSeatTitle } from '@/features/bookings/shares';
+import { getOccupantName, getSeatTitle } from '@/features/bookings/shares';
 import { t } from '@/i18n';
 import { formatMoney } from '@/utils/money';
 import { formatFirstName, joinNames } from '@/utils/text';
 import { formatDeadline } from '@/utils/time';
 
-import { getOccupantName } from './seats';
 import { type ChangeDraft, type ChangeStep, listPicks } from './steps';
 
 function getDraftTitle(draft: ChangeDraft, userId: string): string {

@@ -12,6 +12,7 @@ import {
   applyBookingChangeMutation,
   getBookingQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
+import { UNCACHED_QUERY_OPTIONS } from '@/api/queryClient';
 
 import { buildChange, type ChangeDraft } from './steps';
 
@@ -42,9 +43,8 @@ export function useChangePreview(
       : skipToken,
     // A background refresh could replace the figures just as the user confirms them.
     staleTime: 'static',
-    gcTime: 0,
     networkMode: 'always',
-    meta: { isPersisted: false },
+    ...UNCACHED_QUERY_OPTIONS,
   });
   const mutation = useMutation({
     ...applyBookingChangeMutation(),

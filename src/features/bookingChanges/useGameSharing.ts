@@ -1,12 +1,11 @@
 import type { Booking } from '@/api/generated';
+import { useShareText } from '@/hooks/useShareText';
 import { getLocalized, t } from '@/i18n';
-import { useServices } from '@/services/context';
-import { showToast } from '@/stores/toast';
 import { formatDate, formatTime } from '@/utils/time';
 
 /** Returns a function that shares the game's club and time, as an invitation if it has a link. */
 export function useGameSharing({ club, court, slot }: Booking): (url: string | null) => void {
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   return (url) => {
     const summary = t('bookingChanges.sharing.summary', {
       club: getLocalized(club, 'name'),
@@ -14,8 +13,6 @@ export function useGameSharing({ club, court, slot }: Booking): (url: string | n
       date: formatDate(slot.start),
       time: formatTime(slot.start),
     });
-    shareSheet
-      .shareText(url ? t('bookingChanges.sharing.invitation', { summary, url }) : summary)
-      .catch(() => showToast(t('bookingChanges.sharing.failed'), 'error'));
+    shareText(url ? t('bookingChanges.sharing.invitation', { summary, url }) : summary);
   };
 }

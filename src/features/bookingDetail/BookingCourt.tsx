@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import type { Booking, BookingBreakdown, Share } from '@/api/generated';
 import { type CourtSeat, CourtSeats } from '@/components/CourtSeats';
-import { isUpcoming } from '@/features/bookingChanges/seats';
 import type { OpenStep } from '@/features/bookingChanges/steps';
 import { buildCourtSeat } from '@/features/bookings/shares';
+import { canManageSeats } from '@/features/bookings/status';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
@@ -31,7 +31,7 @@ export function BookingCourt({
   onOpenStep: OpenStep;
 }): ReactElement {
   const userId = useUserId();
-  const canManage = isUpcoming(booking, useServerTime()) && booking.organiserId === userId;
+  const canManage = canManageSeats(booking, userId, useServerTime());
   const hasRefunds = booking.shares.some((share) => share.state === 'refunded');
   const { data: breakdown } = useBreakdown(booking.id, hasRefunds);
 

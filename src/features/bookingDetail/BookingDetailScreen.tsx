@@ -6,10 +6,9 @@ import { getErrorCode } from '@/api/errors';
 import { invalidateTags } from '@/api/queryClient';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
-import { Row } from '@/components/Layout';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { QuickActionsSkeleton, Skeleton } from '@/components/Skeleton';
 import { Radius } from '@/constants/theme';
 import { useBooking } from '@/features/bookings/useBooking';
 import { useLiveEvents } from '@/hooks/useLiveEvents';
@@ -27,11 +26,7 @@ function BookingSkeleton(): ReactElement {
       <Skeleton height={58} />
       <Skeleton height={208} radius={Radius.lg} />
       <Skeleton height={66} />
-      <Row justify="space-around">
-        {Array.from({ length: 4 }, (_, index) => (
-          <Skeleton key={index} height={50} width={50} />
-        ))}
-      </Row>
+      <QuickActionsSkeleton />
     </>
   );
 }

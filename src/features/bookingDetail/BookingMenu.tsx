@@ -4,26 +4,26 @@ import type { ReactElement } from 'react';
 import type { Booking } from '@/api/generated';
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { isClosed, isUpcoming } from '@/features/bookingChanges/seats';
 import type { OpenStep } from '@/features/bookingChanges/steps';
 import { VISIBILITY_ICONS } from '@/features/bookingChanges/VisibilityStep';
 import { RefundTerms } from '@/features/bookings/RefundTerms';
 import { findOwnShare } from '@/features/bookings/shares';
+import { isClosed, isUpcoming } from '@/features/bookings/status';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getLocalized, t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { formatClubAddress } from '@/utils/address';
-import { formatLevelRange } from '@/utils/text';
+import { formatLevelRangeLabel } from '@/utils/levels';
 
 interface BookingMenuProps {
   booking: Booking;
   onOpenStep: OpenStep;
 }
 
-function describeVisibility({ visibility, levelMin, levelMax }: Booking): string {
-  if (visibility === 'private') return t('bookingChanges.visibility.private.hint');
-  return t('common.level', { level: formatLevelRange(levelMin, levelMax) });
+function describeVisibility(booking: Booking): string {
+  if (booking.visibility === 'private') return t('bookingChanges.visibility.private.hint');
+  return formatLevelRangeLabel(booking);
 }
 
 export function BookingMenu({ booking, onOpenStep }: BookingMenuProps): ReactElement {

@@ -8,10 +8,10 @@ import { Text } from '@/components/Text';
 import { ChangeSheet } from '@/features/bookingChanges/ChangeSheet';
 import type { ChangeStep } from '@/features/bookingChanges/steps';
 import { BookingStatePill } from '@/features/bookings/BookingStatePill';
+import { formatCourtSummary } from '@/features/bookings/formatCourtSummary';
 import { BookingResultSection } from '@/features/results/BookingResultSection';
-import { getLocalized, t } from '@/i18n';
-import { joinDetails } from '@/utils/text';
-import { formatDayTime, formatMinutes } from '@/utils/time';
+import { t } from '@/i18n';
+import { formatDayTime } from '@/utils/time';
 
 import { BookingActions } from './BookingActions';
 import { BookingCourt } from './BookingCourt';
@@ -22,19 +22,14 @@ import { PaidProgress } from './PaidProgress';
 import { StateNotice } from './StateNotice';
 
 function BookingHeading({ booking }: { booking: Booking }): ReactElement {
-  const { slot, club, court } = booking;
   return (
     <Row>
       <Column isFlexible>
         <Text role="heading" variant="title">
-          {formatDayTime(slot.start)}
+          {formatDayTime(booking.slot.start)}
         </Text>
         <Text variant="detail" color="textMuted">
-          {joinDetails(
-            getLocalized(club, 'name'),
-            getLocalized(court, 'name'),
-            formatMinutes(slot.durationMin),
-          )}
+          {formatCourtSummary(booking)}
         </Text>
       </Column>
       <BookingStatePill state={booking.state} />

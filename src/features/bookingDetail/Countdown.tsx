@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
-import { DAY_MS, formatDuration, HOUR_MS, MINUTE_MS } from '@/utils/time';
-
-const SECOND_MS = 1000;
+import { DAY_MS, formatDuration, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 /** Returns "09:58", "23:57:12", or "3 days" from two days up. */
 function formatCountdown(remainingMs: number): string {

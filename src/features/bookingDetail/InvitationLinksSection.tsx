@@ -4,7 +4,8 @@ import type { Booking } from '@/api/generated';
 import { Column } from '@/components/Layout';
 import { SectionHeader } from '@/components/SectionHeader';
 import { LinksStep } from '@/features/bookingChanges/LinksStep';
-import { isUpcoming, listPhoneInvitations } from '@/features/bookingChanges/seats';
+import { listPhoneInvitations } from '@/features/bookings/shares';
+import { isUpcoming } from '@/features/bookings/status';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 

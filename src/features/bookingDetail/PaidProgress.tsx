@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Colors, Radius } from '@/constants/theme';
-import { isClosed } from '@/features/bookingChanges/seats';
+import { isClosed } from '@/features/bookings/status';
 import { t } from '@/i18n';
 import { formatMoney } from '@/utils/money';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Booking } from '@/api/generated';
 import { Notice } from '@/components/Notice';
-import { isClosed } from '@/features/bookingChanges/seats';
 import { findOwnShare } from '@/features/bookings/shares';
+import { isClosed } from '@/features/bookings/status';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { getErrorMessage } from '@/api/errors';
 import type { SlotQuote } from '@/api/generated';
 import { getSlotQuoteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { UNCACHED_QUERY_OPTIONS } from '@/api/queryClient';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Hint } from '@/components/Notice';
@@ -28,8 +29,7 @@ import { VisibilitySection } from './VisibilitySection';
 function useSlotQuote(slotId: string, playerCount: number): UseQueryResult<SlotQuote> {
   return useQuery({
     ...getSlotQuoteOptions({ path: { id: slotId }, query: { playerCount } }),
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_QUERY_OPTIONS,
   });
 }
 

@@ -12,10 +12,12 @@ import { ListSkeleton } from '@/components/Skeleton';
 import { t } from '@/i18n';
 import { useServices } from '@/services/context';
 import { createAccountStore } from '@/stores/createAccountStore';
-import { formatFullName, formatLevel, isolateLtr, isolateName } from '@/utils/text';
+import { formatLevelLabel } from '@/utils/levels';
+import { formatFullName, isolateLtr, isolateName } from '@/utils/text';
 
 import { type PickedInvitee, pickPhone, pickPlayer } from './invitees';
-import { MAX_FIELD_LENGTH, PhoneInviteeForm, phoneInviteeSchema } from './PhoneInviteeForm';
+import { PhoneInviteeForm } from './PhoneInviteeForm';
+import { MAX_FIELD_LENGTH, phoneInviteeSchema } from './phoneInviteeSchema';
 import { usePastPartners } from './usePastPartners';
 
 const EMPTY_INVITEE: PhoneInvitee = { label: '', phone: '' };
@@ -46,7 +48,7 @@ function PastPartnerList({ excludedUserIds, onPick }: InviteePickerProps): React
             key={partner.id}
             leading={<Avatar name={partner.displayName} size={38} />}
             title={formatFullName(partner)}
-            subtitle={t('common.level', { level: formatLevel(partner.level) })}
+            subtitle={formatLevelLabel(partner.level)}
             trailing={<Icon name="add-circle-outline" size={24} />}
             onPress={() => onPick(pickPlayer(partner))}
           />

@@ -6,27 +6,7 @@ import { Column, Row } from '@/components/Layout';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
-import { formatLevel } from '@/utils/text';
-
-const MIN_LEVEL = 1;
-const MAX_LEVEL = 7;
-const LEVEL_STEP = 0.5;
-
-export interface LevelRange {
-  levelMin: number;
-  levelMax: number;
-}
-
-export const FULL_LEVEL_RANGE: LevelRange = { levelMin: MIN_LEVEL, levelMax: MAX_LEVEL };
-
-/** Returns one step to each side of the selectable level that is nearest to `level`. */
-export function getDefaultLevelRange(level: number): LevelRange {
-  const nearestLevel = Math.round(level / LEVEL_STEP) * LEVEL_STEP;
-  return {
-    levelMin: Math.max(nearestLevel - LEVEL_STEP, MIN_LEVEL),
-    levelMax: Math.min(nearestLevel + LEVEL_STEP, MAX_LEVEL),
-  };
-}
+import { formatLevel, LEVEL_STEP, type LevelRange, MAX_LEVEL, MIN_LEVEL } from '@/utils/levels';
 
 interface LevelRangeFieldProps {
   value: LevelRange;

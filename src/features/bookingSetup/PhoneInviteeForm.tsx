@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import * as z from 'zod';
 
 import type { PhoneInvitee } from '@/api/generated';
 import { Button } from '@/components/Button';
@@ -9,24 +8,7 @@ import { Hint } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { t } from '@/i18n';
 
-export const MAX_FIELD_LENGTH = 40;
-const MIN_PHONE_DIGITS = 9;
-
-/** Catches an incomplete number. Only the server knows which numbers are valid mobile numbers. */
-export const phoneInviteeSchema = z.object({
-  label: z
-    .string()
-    .trim()
-    .min(1, { error: () => t('bookingSetup.picker.nameRequired') })
-    .max(MAX_FIELD_LENGTH),
-  phone: z
-    .string()
-    .trim()
-    .max(MAX_FIELD_LENGTH, { error: () => t('errors.invalid_phone') })
-    .refine((phone) => phone.replace(/\D/g, '').length >= MIN_PHONE_DIGITS, {
-      error: () => t('errors.invalid_phone'),
-    }),
-});
+import { MAX_FIELD_LENGTH, phoneInviteeSchema } from './phoneInviteeSchema';
 
 interface PhoneInviteeFormProps {
   initialInvitee: PhoneInvitee;

@@ -5,14 +5,14 @@ import { Hint } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { t } from '@/i18n';
-import { formatLevelRange } from '@/utils/text';
+import { formatLevelRange } from '@/utils/levels';
 
 import { LevelRangeField } from './LevelRangeField';
 import type { SetupForm } from './useSetupForm';
 
 export function VisibilitySection({ form }: { form: SetupForm }): ReactElement {
   const { values, updateValues } = form;
-  const range = formatLevelRange(values.levelRange.levelMin, values.levelRange.levelMax);
+  const range = formatLevelRange(values.levelRange);
   return (
     <>
       <SectionHeader title={t('bookingSetup.whoCanJoin')} />

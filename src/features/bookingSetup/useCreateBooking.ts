@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { getErrorCode, getErrorMessage, getInvalidFields, isRefusal } from '@/api/errors';
+import { getErrorCode, getInvalidFields, isRefusal } from '@/api/errors';
 import type { BookingRequest, Slot } from '@/api/generated';
 import {
   createBookingMutation,
@@ -11,7 +11,7 @@ import { continueToPayment } from '@/features/bookings/routes';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { setBookingDraft } from '@/stores/bookingDraft';
 import { useUserId } from '@/stores/session';
-import { showToast } from '@/stores/toast';
+import { showErrorToast } from '@/stores/toast';
 import { getLocalDate } from '@/utils/time';
 
 export interface BookingSubmission {
@@ -64,7 +64,7 @@ export function useCreateBooking(): BookingSubmission {
         onSuccess: (booking) => continueToPayment(booking, userId),
         onError(submitError) {
           if (!isSlotUnavailable(submitError)) return;
-          showToast(getErrorMessage(submitError), 'error');
+          showErrorToast(submitError);
           returnToGrid(slot);
         },
       },

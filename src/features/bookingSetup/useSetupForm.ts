@@ -3,9 +3,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { BookingRequest, SlotQuote, Visibility } from '@/api/generated';
 import { useProfile } from '@/hooks/useProfile';
 import { type BookingDraft, setBookingDraft, useBookingDraftStore } from '@/stores/bookingDraft';
+import { FULL_LEVEL_RANGE, getDefaultLevelRange, type LevelRange } from '@/utils/levels';
 
 import { type PickedInvitee, pickPhone, pickPlayer } from './invitees';
-import { FULL_LEVEL_RANGE, getDefaultLevelRange, type LevelRange } from './LevelRangeField';
 
 export const PLAYER_COUNTS = [2, 4] as const;
 

@@ -6,7 +6,8 @@ import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 
-import { CancellationPolicy, describeCancellationTerms } from './CancellationPolicy';
+import { CancellationPolicy } from './CancellationPolicy';
+import { describeCancellationTerms } from './cancellationTerms';
 
 /** The club's policy applies when the organiser cancels. Other players leave under their own rule. */
 export function RefundTerms({ booking }: { booking: Booking }): ReactElement {

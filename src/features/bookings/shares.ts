@@ -3,7 +3,7 @@ import type { CourtSeat } from '@/components/CourtSeats';
 import type { IconName } from '@/components/Icon';
 import { t } from '@/i18n';
 import { formatMoney } from '@/utils/money';
-import { formatFirstName, isolateName, joinNames } from '@/utils/text';
+import { formatFirstName, formatFullName, isolateName, joinNames } from '@/utils/text';
 
 const STATE_ICONS: Record<ShareState, IconName> = {
   unpaid: 'time-outline',
@@ -12,16 +12,27 @@ const STATE_ICONS: Record<ShareState, IconName> = {
   waived: 'remove-circle-outline',
 };
 
-type Occupant = Pick<Share, 'seatState' | 'player' | 'label'>;
+export type Occupant = Pick<Share, 'seatState' | 'player' | 'label'>;
 
 export function findOwnShare(booking: Booking, userId: string): Share | undefined {
   return booking.shares.find((share) => share.userId === userId);
+}
+
+/** Returns the unanswered invitations by phone number, whose labels only the organiser receives. */
+export function listPhoneInvitations(booking: Booking): Share[] {
+  return booking.shares.filter((share) => share.label);
 }
 
 export function getSeatTitle({ seatState, player, label }: Occupant, userId: string): string {
   if (seatState === 'open') return t('common.openSeat');
   if (player) return player.id === userId ? t('common.you') : formatFirstName(player);
   return label ? isolateName(label) : t('common.invitedPlayer');
+}
+
+/** Like `getSeatTitle`, but with another player's full name. */
+export function getOccupantName(occupant: Occupant, userId: string): string {
+  const { player } = occupant;
+  return player && player.id !== userId ? formatFullName(player) : getSeatTitle(occupant, userId);
 }
 
 /** Returns "With Omer, Dana and Eli". */

@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { Clip } from '@/api/generated';
 import { getClipOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { UNCACHED_QUERY_OPTIONS } from '@/api/queryClient';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
@@ -65,11 +66,9 @@ function ClipPlayer({ clip, onError }: { clip: Clip; onError: () => void }): Rea
 
 export function ClipScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // The URL expires, so it is never read from a cache.
   const query = useQuery({
     ...getClipOptions({ path: { id } }),
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_QUERY_OPTIONS,
   });
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
 

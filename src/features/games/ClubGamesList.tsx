@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { setBookingDraft } from '@/stores/bookingDraft';
 
-import { GameList, useGames } from './GameList';
+import { GameList } from './GameList';
+import { useGames } from './useGames';
 
 function createGameAtClub(): void {
   setBookingDraft({ visibility: 'open', invitees: [] });

@@ -9,12 +9,13 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Spacing } from '@/constants/theme';
+import { useDistanceLabel } from '@/hooks/useDistanceLabel';
 import { getLocalized, t } from '@/i18n';
+import { formatLevelRange } from '@/utils/levels';
 import { formatMoney } from '@/utils/money';
-import { formatLevelRange, joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/text';
 import { formatDayTime, formatMinutes } from '@/utils/time';
 
-import { useDistanceLabel } from './distances';
 import { GameSeats } from './GameSeats';
 import { JoinButton } from './JoinButton';
 import { type JoinStatus, useJoinStatus } from './useJoinStatus';
@@ -59,7 +60,7 @@ export function GameCard({ game }: { game: Booking }): ReactElement {
           <Row justify="space-between">
             <Text variant="subheading">{formatDayTime(slot.start)}</Text>
             <StatusPill
-              label={formatLevelRange(game.levelMin, game.levelMax)}
+              label={formatLevelRange(game)}
               tone={isUnavailable ? 'neutral' : 'success'}
             />
           </Row>

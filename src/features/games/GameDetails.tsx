@@ -12,13 +12,15 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { buildCourtSeat } from '@/features/bookings/shares';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
+import { hasOpenSeat } from '@/features/bookings/status';
 import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
+import { useDistanceLabel } from '@/hooks/useDistanceLabel';
 import { getLocalized, t } from '@/i18n';
 import { useUserId } from '@/stores/session';
-import { formatFullName, formatLevel, formatLevelRange, joinDetails } from '@/utils/text';
+import { formatLevelLabel, formatLevelRangeLabel } from '@/utils/levels';
+import { formatFullName, joinDetails } from '@/utils/text';
 import { formatDeadline } from '@/utils/time';
 
-import { useDistanceLabel } from './distances';
 import { describeOpenSeats } from './GameSeats';
 
 function openProfile(player: PlayerSummary): void {
@@ -30,7 +32,7 @@ function buildGameSeat(share: Share, userId: string): CourtSeat {
   const { player } = share;
   const seat = { ...buildCourtSeat(share, userId), status: undefined, statusIcon: undefined };
   if (!player) return seat;
-  const status = t('common.level', { level: formatLevel(player.level) });
+  const status = formatLevelLabel(player.level);
   return { ...seat, status, onPress: () => openProfile(player) };
 }
 
@@ -39,16 +41,18 @@ export function GameDetails({ game }: { game: Booking }): ReactElement {
   const userId = useUserId();
   const distance = useDistanceLabel(club);
   const organiser = shares[0]?.player;
-  const hasOpenSeat = shares.some((share) => share.seatState === 'open');
   return (
     <>
       <SlotSummaryCard terms={game} isPriceHidden />
       <ScheduleConflictNotice period={game.slot} bookingId={game.id} />
       <Row isWrapping justify="space-between">
         <Text role="heading" variant="heading">
-          {t('common.level', { level: formatLevelRange(game.levelMin, game.levelMax) })}
+          {formatLevelRangeLabel(game)}
         </Text>
-        <StatusPill label={describeOpenSeats(shares)} tone={hasOpenSeat ? 'success' : 'neutral'} />
+        <StatusPill
+          label={describeOpenSeats(shares)}
+          tone={hasOpenSeat(game) ? 'success' : 'neutral'}
+        />
       </Row>
       <CourtSeats seats={shares.map((share) => buildGameSeat(share, userId))} />
       <ListCard>

@@ -1,33 +1,20 @@
-import { type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useCallback, useState } from 'react';
 import type { ViewToken } from 'react-native';
 
-import type { ListGamesData, ListGamesResponse } from '@/api/generated';
-import { listGamesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagination';
+import { flattenPages } from '@/api/pagination';
 import { Button } from '@/components/Button';
 import { ItemList } from '@/components/ItemList';
 import { QueryState } from '@/components/QueryState';
-import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 
 import { GameCard } from './GameCard';
 import { GameListSkeleton } from './GameListSkeleton';
 import { GameSubscriptions } from './GameSubscriptions';
 import { NoGames, type NoGamesProps } from './NoGames';
+import type { GamesQuery } from './useGames';
 
 /** A card that only scrolls past opens no socket. */
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 10, minimumViewTime: 400 };
-
-type GamesQuery = UseInfiniteQueryResult<InfiniteData<ListGamesResponse>>;
-
-export function useGames(filters: ListGamesData['query'], isEnabled = true): GamesQuery {
-  return useScreenInfiniteQuery({
-    ...listGamesInfiniteOptions({ query: filters }),
-    ...CURSOR_PAGINATION,
-    enabled: isEnabled,
-  });
-}
 
 interface GameListProps extends NoGamesProps {
   query: GamesQuery;

@@ -14,10 +14,10 @@ import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { Radius } from '@/constants/theme';
 import { useBookingFromLists } from '@/features/bookings/useBookingFromLists';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useShareText } from '@/hooks/useShareText';
 import { useShareUrl } from '@/hooks/useShareUrl';
 import { getLocalized, t } from '@/i18n';
-import { useServices } from '@/services/context';
-import { formatLevelRange } from '@/utils/text';
+import { formatLevelRange } from '@/utils/levels';
 import { formatDate, formatTime } from '@/utils/time';
 
 import { GameDetails } from './GameDetails';
@@ -26,20 +26,16 @@ import { JoinButton } from './JoinButton';
 import { useJoinStatus } from './useJoinStatus';
 
 function ShareButton({ game }: { game: Booking }): ReactElement {
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   const url = useShareUrl('games', game.id);
   const message = t('games.detail.shareMessage', {
     club: getLocalized(game.club, 'name'),
     time: `${formatDate(game.slot.start)} ${formatTime(game.slot.start)}`,
-    range: formatLevelRange(game.levelMin, game.levelMax),
+    range: formatLevelRange(game),
     url,
   });
   return (
-    <IconButton
-      icon="share-outline"
-      label={t('common.share')}
-      onPress={() => shareSheet.shareText(message)}
-    />
+    <IconButton icon="share-outline" label={t('common.share')} onPress={() => shareText(message)} />
   );
 }
 

@@ -2,14 +2,13 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Booking } from '@/api/generated';
 import { getBookingQueryKey, joinGameMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { continueToPayment } from '@/features/bookings/routes';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
-import { showToast } from '@/stores/toast';
+import { showErrorToast } from '@/stores/toast';
 import { formatMoney } from '@/utils/money';
 
 import { useJoinStatus } from './useJoinStatus';
@@ -38,7 +37,7 @@ export function JoinButton({ game, isMainAction = false }: JoinButtonProps): Rea
       queryClient.setQueryData(getBookingQueryKey({ path: { id: game.id } }), booking);
       openOwnSeat(booking);
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   const isSmall = !isMainAction;

@@ -4,16 +4,16 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Hint } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
-import {
-  getDefaultLevelRange,
-  type LevelRange,
-  LevelRangeField,
-} from '@/features/bookingSetup/LevelRangeField';
+import { LevelRangeField } from '@/features/bookingSetup/LevelRangeField';
 import { useProfile } from '@/hooks/useProfile';
 import { t } from '@/i18n';
-import { formatLevel, formatLevelRange } from '@/utils/text';
-
-const ALL_LEVELS: LevelRange = { levelMin: 1, levelMax: 7 };
+import {
+  formatLevel,
+  formatLevelRangeLabel,
+  FULL_LEVEL_RANGE,
+  getDefaultLevelRange,
+  type LevelRange,
+} from '@/utils/levels';
 
 interface LevelFilterChipProps {
   range: LevelRange | null;
@@ -27,7 +27,8 @@ function LevelSheet({
 }: LevelFilterChipProps & { onClose: () => void }): ReactElement {
   const level = useProfile().data?.level;
   const [editedRange, setEditedRange] = useState(range);
-  const value = editedRange ?? (level === undefined ? ALL_LEVELS : getDefaultLevelRange(level));
+  const value =
+    editedRange ?? (level === undefined ? FULL_LEVEL_RANGE : getDefaultLevelRange(level));
 
   function applyRange(selectedRange: LevelRange | null): void {
     onClose();
@@ -59,9 +60,7 @@ function LevelSheet({
 
 export function LevelFilterChip({ range, onChange }: LevelFilterChipProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const label = range
-    ? t('common.level', { level: formatLevelRange(range.levelMin, range.levelMax) })
-    : t('games.filters.level');
+  const label = range ? formatLevelRangeLabel(range) : t('games.filters.level');
   return (
     <>
       <Chip

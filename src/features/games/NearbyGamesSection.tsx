@@ -14,22 +14,24 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Spacing } from '@/constants/theme';
+import { useDistanceLabel } from '@/hooks/useDistanceLabel';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getLocalized, t } from '@/i18n';
+import { formatLevelRangeLabel } from '@/utils/levels';
 import { openTab } from '@/utils/navigation';
-import { formatLevelRange, joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/text';
 import { formatDayTime } from '@/utils/time';
 
-import { useClubIdsInRange, useDistanceLabel } from './distances';
 import { describeOpenSeats } from './GameSeats';
 import { GameSubscriptions, MAX_CLUB_SOCKETS } from './GameSubscriptions';
 import { JoinButton } from './JoinButton';
+import { useClubIdsInRange } from './useClubIdsInRange';
 
 const NEARBY_RADIUS_KM = 25;
 
 function NearbyGameCard({ game, width }: { game: Booking; width: number }): ReactElement {
   const distance = useDistanceLabel(game.club);
-  const levels = t('common.level', { level: formatLevelRange(game.levelMin, game.levelMax) });
+  const levels = formatLevelRangeLabel(game);
   return (
     <Card style={{ width, justifyContent: 'space-between' }}>
       <Touchable onPress={() => router.push(`/games/${game.id}`)}>

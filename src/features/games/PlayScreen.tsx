@@ -17,12 +17,13 @@ import { setBookingDraft } from '@/stores/bookingDraft';
 import { openTab } from '@/utils/navigation';
 
 import { DistanceFilterChip } from './DistanceFilterChip';
-import { useClubIdsInRange } from './distances';
 import { NO_GAME_FILTERS, updateGameFilters, useGameFilters } from './gameFilters';
-import { GameList, useGames } from './GameList';
+import { GameList } from './GameList';
 import { GameListSkeleton } from './GameListSkeleton';
 import { LevelFilterChip } from './LevelFilterChip';
 import { NoGames } from './NoGames';
+import { useClubIdsInRange } from './useClubIdsInRange';
+import { useGames } from './useGames';
 
 const SECTIONS = ['games', 'activities'] as const;
 

@@ -1,5 +1,5 @@
-import type { LevelRange } from '@/features/bookingSetup/LevelRangeField';
 import { createAccountStore } from '@/stores/createAccountStore';
+import type { LevelRange } from '@/utils/levels';
 
 interface GameFilters {
   levelRange: LevelRange | null;

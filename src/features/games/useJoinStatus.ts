@@ -3,7 +3,7 @@ import { findOwnShare } from '@/features/bookings/shares';
 import { useProfile } from '@/hooks/useProfile';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
-import { formatLevel, formatLevelRange } from '@/utils/text';
+import { formatLevel, formatLevelRange, isLevelInRange } from '@/utils/levels';
 
 export type JoinStatus =
   | { type: 'joinable' | 'unpaid'; amountAgorot: number }
@@ -16,8 +16,8 @@ export function useJoinStatus(game: Booking): JoinStatus {
   if (ownShare?.dueAgorot) return { type: 'unpaid', amountAgorot: ownShare.dueAgorot };
   if (ownShare) return { type: 'joined', message: t('games.joined') };
   if (!openShare) return { type: 'full', message: t('errors.game_full') };
-  if (level !== undefined && (level < game.levelMin || level > game.levelMax)) {
-    const range = formatLevelRange(game.levelMin, game.levelMax);
+  if (level !== undefined && !isLevelInRange(level, game)) {
+    const range = formatLevelRange(game);
     const message = t('games.levelMismatch', { range, level: formatLevel(level) });
     return { type: 'outOfRange', message };
   }

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 
 import { listBookingsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Header } from '@/components/Header';
-import { Row } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { ListSkeleton, Skeleton } from '@/components/Skeleton';
+import { ListSkeleton, QuickActionsSkeleton, Skeleton } from '@/components/Skeleton';
 import { Radius } from '@/constants/theme';
 import { RegistrationsSection } from '@/features/activities/RegistrationsSection';
 import { NearbyGamesSection } from '@/features/games/NearbyGamesSection';
@@ -33,11 +32,7 @@ function HomeSkeleton(): ReactElement {
   return (
     <>
       <Skeleton height={168} radius={Radius.lg} />
-      <Row justify="space-around">
-        {Array.from({ length: 4 }, (_, index) => (
-          <Skeleton key={index} height={50} width={50} />
-        ))}
-      </Row>
+      <QuickActionsSkeleton />
       <Skeleton height={20} width={110} />
       <ListSkeleton rowCount={2} />
     </>

@@ -9,17 +9,17 @@ import { Column, Row } from '@/components/Layout';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { formatCourtSummary } from '@/features/bookings/formatCourtSummary';
 import { findInvitationRoute } from '@/features/bookings/routes';
 import { getAvatarName } from '@/features/bookings/shares';
 import { BookingProgressPill } from '@/features/myBookings/BookingRow';
-import { getLocalized, t } from '@/i18n';
+import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
-import { joinDetails } from '@/utils/text';
-import { formatDayTime, formatDuration, formatMinutes } from '@/utils/time';
+import { formatDayTime, formatDuration } from '@/utils/time';
 
 export function NextGameHero({ booking, now }: { booking: Booking; now: number }): ReactElement {
   const userId = useUserId();
-  const { slot, club, court, shares } = booking;
+  const { slot, shares } = booking;
   const startsInMs = Date.parse(slot.start) - now;
   const isSettled = booking.state === 'confirmed' && !findInvitationRoute(booking, userId);
   return (
@@ -40,11 +40,7 @@ export function NextGameHero({ booking, now }: { booking: Booking; now: number }
             {formatDayTime(slot.start)}
           </Text>
           <Text variant="detail" color="textInverse">
-            {joinDetails(
-              getLocalized(club, 'name'),
-              getLocalized(court, 'name'),
-              formatMinutes(slot.durationMin),
-            )}
+            {formatCourtSummary(booking)}
           </Text>
         </Column>
         <Row justify="space-between" gap="xs" isWrapping>

@@ -8,13 +8,14 @@ import {
   declineInvitationMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
+import { ConfirmationButtons } from '@/components/ConfirmationButtons';
 import { FooterBar } from '@/components/FooterBar';
 import { ErrorNotice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { isUpcoming } from '@/features/bookingChanges/seats';
 import { continueToPayment } from '@/features/bookings/routes';
 import { findOwnShare } from '@/features/bookings/shares';
+import { isUpcoming } from '@/features/bookings/status';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
@@ -36,18 +37,19 @@ function DeclineSheet({ token, onClose }: { token: string; onClose: () => void }
       router.dismissTo('/');
     },
   });
+  const footer = (
+    <ConfirmationButtons
+      confirmLabel={t('invitation.confirmDecline')}
+      cancelLabel={t('invitation.keepInvitation')}
+      isPending={isPending}
+      error={error}
+      onConfirm={() => mutate({ path: { token } })}
+      onCancel={onClose}
+    />
+  );
   return (
-    <Sheet title={t('invitation.declineTitle')} onClose={onClose}>
+    <Sheet title={t('invitation.declineTitle')} onClose={onClose} footer={footer}>
       <Text color="textSecondary">{t('invitation.declineMessage')}</Text>
-      <ErrorNotice error={error} />
-      <Button
-        variant="destructive"
-        label={t('invitation.confirmDecline')}
-        requiresNetwork
-        isLoading={isPending}
-        onPress={() => mutate({ path: { token } })}
-      />
-      <Button variant="plain" label={t('invitation.keepInvitation')} onPress={onClose} />
     </Sheet>
   );
 }
@@ -78,14 +80,16 @@ function AnswerFooter({ invitation, token }: InvitationFooterProps): ReactElemen
           )
         }
       />
-      {canDecline && (<Button
-        variant="plain"
-        isSmall
-        label={t('invitation.decline')}
-        requiresNetwork={isReserved}
-        isDisabled={isPending}
-        onPress={isReserved ? () => setIsDeclining(true) : navigateBack}
-      />)}
+      {canDecline && (
+        <Button
+          variant="plain"
+          isSmall
+          label={t('invitation.decline')}
+          requiresNetwork={isReserved}
+          isDisabled={isPending}
+          onPress={isReserved ? () => setIsDeclining(true) : navigateBack}
+        />
+      )}
       {isDeclining && <DeclineSheet token={token} onClose={() => setIsDeclining(false)} />}
     </FooterBar>
   );

@@ -7,22 +7,21 @@ import { ListCard } from '@/components/Card';
 import { ClubPhoto } from '@/components/ClubPhoto';
 import { ListRow } from '@/components/ListRow';
 import { Radius, Shadows, Spacing } from '@/constants/theme';
-import { useOrigin } from '@/hooks/useOrigin';
+import { useDistanceLabel } from '@/hooks/useDistanceLabel';
 import { getLocalized } from '@/i18n';
-import { formatDistance, getDistanceKm } from '@/utils/distance';
+import { formatClubAddress } from '@/utils/address';
 import { joinDetails } from '@/utils/text';
 
 import { MapFrame } from './MapFrame';
 
 function SelectedClubCard({ club }: { club: Club }): ReactElement {
-  const { origin } = useOrigin();
-  const address = `${getLocalized(club, 'address')}, ${getLocalized(club, 'city')}`;
+  const distance = useDistanceLabel(club);
   return (
     <ListCard style={styles.card}>
       <ListRow
         leading={<ClubPhoto url={club.photoUrl} style={styles.photo} />}
         title={getLocalized(club, 'name')}
-        subtitle={joinDetails(address, origin && formatDistance(getDistanceKm(origin, club)))}
+        subtitle={joinDetails(formatClubAddress(club), distance)}
         onPress={() => router.push(`/clubs/${club.id}`)}
       />
     </ListCard>

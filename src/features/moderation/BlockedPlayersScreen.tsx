@@ -1,7 +1,6 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import type { BlockedPlayer } from '@/api/generated';
 import {
   listBlockedPlayersInfiniteOptions,
@@ -19,7 +18,7 @@ import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton } from '@/components/Skeleton';
 import { t } from '@/i18n';
-import { showToast } from '@/stores/toast';
+import { showErrorToast, showToast } from '@/stores/toast';
 import { formatFullName } from '@/utils/text';
 import { formatDate } from '@/utils/time';
 
@@ -28,7 +27,7 @@ function BlockedPlayerCard({ player, blockedAt }: BlockedPlayer): ReactElement {
   const unblock = useMutation({
     ...unblockPlayerMutation(),
     onSuccess: () => showToast(t('moderation.unblocked', { name })),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   return (
     <ListCard>

@@ -10,6 +10,7 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
+import { ConfirmationButtons } from '@/components/ConfirmationButtons';
 import { ListRow } from '@/components/ListRow';
 import { ErrorNotice, Hint, Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
@@ -81,17 +82,13 @@ export function ModerationSheet({
 
   if (step === 'block') {
     const footer = (
-      <>
-        <ErrorNotice error={block.error} />
-        <Button
-          variant="destructive"
-          label={t('moderation.confirmBlock')}
-          requiresNetwork
-          isLoading={block.isPending}
-          onPress={() => block.mutate({ path: { userId: player.id } })}
-        />
-        <Button variant="plain" label={t('common.cancel')} onPress={showMenu} />
-      </>
+      <ConfirmationButtons
+        confirmLabel={t('moderation.confirmBlock')}
+        isPending={block.isPending}
+        error={block.error}
+        onConfirm={() => block.mutate({ path: { userId: player.id } })}
+        onCancel={showMenu}
+      />
     );
     return (
       <Sheet title={t('moderation.blockTitle', { name })} onClose={showMenu} footer={footer}>

@@ -8,15 +8,14 @@ import { FooterBar } from '@/components/FooterBar';
 import { Header } from '@/components/Header';
 import { ItemList } from '@/components/ItemList';
 import { Column } from '@/components/Layout';
+import { MonthHeader } from '@/components/MonthHeader';
 import { QueryState } from '@/components/QueryState';
 import { Screen, Toolbar } from '@/components/Screen';
-import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { ListSkeleton } from '@/components/Skeleton';
 import { RegistrationsSection } from '@/features/activities/RegistrationsSection';
 import { t } from '@/i18n';
 import { openTab } from '@/utils/navigation';
-import { formatDate } from '@/utils/time';
 
 import { BookingRow } from './BookingRow';
 import { LIST_SCOPES, type ListScope, useBookingList } from './useBookingList';
@@ -44,11 +43,9 @@ function BookingItem({
   booking: Booking;
   previous?: Booking;
 }): ReactElement {
-  const month = formatDate(booking.slot.start, 'monthYear');
-  const isFirstOfMonth = !previous || formatDate(previous.slot.start, 'monthYear') !== month;
   return (
     <Column gap="sm">
-      {isFirstOfMonth && <SectionHeader title={month} />}
+      <MonthHeader time={booking.slot.start} previousTime={previous?.slot.start} />
       <ListCard>
         <BookingRow booking={booking} />
       </ListCard>

@@ -11,6 +11,7 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { CARD_PADDING, Spacing } from '@/constants/theme';
 import { getAvatarName, getSeatTitle } from '@/features/bookings/shares';
+import { useShareText } from '@/hooks/useShareText';
 import { getLocalized, t } from '@/i18n';
 import { useServices } from '@/services/context';
 import { useUserId } from '@/stores/session';
@@ -33,7 +34,8 @@ function buildSharedReminder(booking: Booking, share: Share): string {
 
 /** An invitee who is known only by phone number gets their link through the share sheet. */
 export function ReminderRow({ booking, share }: ReminderRowProps): ReactElement {
-  const { haptics, pushGateway, shareSheet } = useServices();
+  const { haptics, pushGateway } = useServices();
+  const shareText = useShareText();
   const name = getSeatTitle(share, useUserId());
   const reminder = useMutation({
     mutationFn: (recipientId: string) =>
@@ -58,7 +60,7 @@ export function ReminderRow({ booking, share }: ReminderRowProps): ReactElement 
       variant="secondary"
       label={t('common.share')}
       aria-label={t('notifications.remind.shareWithPlayer', { name })}
-      onPress={() => shareSheet.shareText(buildSharedReminder(booking, share))}
+      onPress={() => shareText(buildSharedReminder(booking, share))}
     />
   );
   return (

@@ -10,8 +10,8 @@ import { ValueRow } from '@/components/ValueRow';
 import { Colors, Radius } from '@/constants/theme';
 import { useProfile } from '@/hooks/useProfile';
 import { t } from '@/i18n';
-import { formatLevel, isolateLtr } from '@/utils/text';
-import { formatMinuteOfDay, formatWeekday } from '@/utils/time';
+import { formatLevel } from '@/utils/levels';
+import { formatHours, formatWeekday } from '@/utils/time';
 
 import { describeDistance } from './matchReasons';
 import { ScoreRing } from './ScoreRing';
@@ -75,7 +75,7 @@ export function MatchBreakdown({ match }: { match: Partner }): ReactElement {
               <ValueRow
                 key={`${weekday} ${startMin}`}
                 label={formatWeekday(weekday, 'weekday')}
-                value={isolateLtr(`${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`)}
+                value={formatHours({ startMin, endMin })}
               />
             ))}
           </ListCard>

@@ -2,7 +2,6 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Partner, PlayerSummary } from '@/api/generated';
 import {
   deleteSavedPartnerMutation,
@@ -12,7 +11,7 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { t } from '@/i18n';
 import { setBookingDraft } from '@/stores/bookingDraft';
-import { showToast } from '@/stores/toast';
+import { showErrorToast } from '@/stores/toast';
 import { openTab } from '@/utils/navigation';
 
 function inviteToGame({ id, displayName, level }: PlayerSummary): void {
@@ -27,7 +26,7 @@ function SaveButton({ partner, isSmall }: { partner: Partner; isSmall: boolean }
     // Awaiting the refetch here keeps the spinner until the button can show its new state.
     meta: { invalidatedTags: [] },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: [{ tags: ['partners'] }] }),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   return (
     <Button

@@ -12,7 +12,8 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Radius } from '@/constants/theme';
 import { t } from '@/i18n';
-import { formatFullName, formatLevel, joinDetails } from '@/utils/text';
+import { formatLevelLabel } from '@/utils/levels';
+import { formatFullName, joinDetails } from '@/utils/text';
 
 import { describeDistance, describeSharedTimes } from './matchReasons';
 import { PartnerActions } from './PartnerActions';
@@ -21,7 +22,7 @@ import { ScoreRing } from './ScoreRing';
 const AVATAR_SIZE = 48;
 
 export function PartnerCard({ partner }: { partner: Partner }): ReactElement {
-  const level = t('common.level', { level: formatLevel(partner.level) });
+  const level = formatLevelLabel(partner.level);
   return (
     <Card>
       <Touchable onPress={() => router.push(`/players/${partner.userId}`)} style={styles.summary}>

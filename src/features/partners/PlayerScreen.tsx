@@ -20,8 +20,9 @@ import { ModerationSheet } from '@/features/moderation/ModerationSheet';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
+import { formatLevel } from '@/utils/levels';
 import { navigateBack } from '@/utils/navigation';
-import { formatFullName, formatLevel, joinDetails } from '@/utils/text';
+import { formatFullName, joinDetails } from '@/utils/text';
 import { formatDate } from '@/utils/time';
 
 import { MatchBreakdown } from './MatchBreakdown';

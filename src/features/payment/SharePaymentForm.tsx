@@ -6,6 +6,7 @@ import { HoldNotice } from '@/components/HoldNotice';
 import { Notice } from '@/components/Notice';
 import { RefundTerms } from '@/features/bookings/RefundTerms';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
+import { isClosed } from '@/features/bookings/status';
 import { ScheduleConflictNotice } from '@/features/myBookings/ScheduleConflictNotice';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
@@ -40,7 +41,7 @@ function getPurpose(share: Share, isCover: boolean): PaymentPurpose {
 }
 
 function findUnavailableReason(booking: Booking, dueAgorot: number): UnavailableReason | null {
-  if (booking.state === 'cancelled' || booking.state === 'expired') return 'closed';
+  if (isClosed(booking)) return 'closed';
   return dueAgorot === 0 ? 'nothingDue' : null;
 }
 

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 
 import type { SavedCard } from '@/api/generated';
 import { deleteSavedCardMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
+import { ConfirmationButtons } from '@/components/ConfirmationButtons';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { ErrorNotice, Hint } from '@/components/Notice';
+import { Hint } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -41,22 +41,19 @@ function DeleteCardSheet({
       title={t('paymentHistory.cards.confirmTitle')}
       onClose={onClose}
       footer={
-        <>
-          <Button
-            variant="destructive"
-            label={t('paymentHistory.cards.confirm')}
-            requiresNetwork
-            isLoading={deletion.isPending}
-            onPress={() => deletion.mutate({ path: { id: card.id } })}
-          />
-          <Button variant="plain" label={t('paymentHistory.cards.keep')} onPress={onClose} />
-        </>
+        <ConfirmationButtons
+          confirmLabel={t('paymentHistory.cards.confirm')}
+          cancelLabel={t('paymentHistory.cards.keep')}
+          isPending={deletion.isPending}
+          error={deletion.error}
+          onConfirm={() => deletion.mutate({ path: { id: card.id } })}
+          onCancel={onClose}
+        />
       }
     >
       <Text color="textSecondary">
         {t('paymentHistory.cards.confirmMessage', { card: formatCardName(card) })}
       </Text>
-      <ErrorNotice error={deletion.error} />
     </Sheet>
   );
 }

@@ -7,8 +7,9 @@ import { Notice } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
+import { formatHours } from '@/utils/time';
 
-import { addBlock, buildMask, formatHours, getCoverage, subtractBlock } from './availability';
+import { addBlock, buildMask, getCoverage, subtractBlock } from './availability';
 import { ExactHoursSheet } from './ExactHoursSheet';
 import type { ProfileFieldProps } from './useProfileForm';
 import { WeekdayRow } from './WeekdayRow';

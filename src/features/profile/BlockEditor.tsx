@@ -6,6 +6,7 @@ import { Divider } from '@/components/Layout';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
+import { clampValue } from '@/utils/numbers';
 import { formatMinuteOfDay } from '@/utils/time';
 
 import { getDurationMin, MINUTES_PER_DAY } from './availability';
@@ -34,7 +35,7 @@ export function BlockEditor({ block, onChange }: BlockEditorProps): ReactElement
   const isOvernight = block.startMin + durationMin > MINUTES_PER_DAY;
 
   function setHours(startMin: number, requestedDurationMin: number): void {
-    const validDurationMin = Math.min(Math.max(requestedDurationMin, STEP_MIN), MINUTES_PER_DAY);
+    const validDurationMin = clampValue(requestedDurationMin, STEP_MIN, MINUTES_PER_DAY);
     onChange({ ...block, startMin, endMin: startMin + validDurationMin });
   }
 

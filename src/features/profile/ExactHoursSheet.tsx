@@ -7,9 +7,9 @@ import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
-import { formatWeekday } from '@/utils/time';
+import { formatHours, formatWeekday } from '@/utils/time';
 
-import { addBlock, formatHours } from './availability';
+import { addBlock } from './availability';
 import { BlockEditor } from './BlockEditor';
 
 const NEW_BLOCK: AvailabilityBlock = { weekday: 0, startMin: 20 * 60, endMin: 22 * 60 };

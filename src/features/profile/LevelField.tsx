@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
-import { formatLevel } from '@/utils/text';
+import { formatLevel } from '@/utils/levels';
 
 import type { ProfileFieldProps } from './useProfileForm';
 

@@ -1,24 +1,16 @@
 /** Edits weekly availability through a mask with one entry per minute, from Sunday 00:00. */
 import type { AvailabilityBlock } from '@/api/generated';
-import { isolateLtr } from '@/utils/text';
-import { formatMinuteOfDay } from '@/utils/time';
 
 export const MINUTES_PER_DAY = 24 * 60;
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 const MINUTES_PER_WEEK = WEEKDAYS.length * MINUTES_PER_DAY;
 
-type Hours = Pick<AvailabilityBlock, 'startMin' | 'endMin'>;
-
 export type Coverage = 'none' | 'partial' | 'full';
 
 /** A block runs past midnight if `endMin` is below `startMin` or above 1440. */
-export function getDurationMin({ startMin, endMin }: Hours): number {
+export function getDurationMin({ startMin, endMin }: AvailabilityBlock): number {
   return endMin - startMin + (endMin < startMin ? MINUTES_PER_DAY : 0);
-}
-
-export function formatHours({ startMin, endMin }: Hours): string {
-  return isolateLtr(`${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`);
 }
 
 function listWeekMinutes(block: AvailabilityBlock): number[] {

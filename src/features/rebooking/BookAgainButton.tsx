@@ -1,14 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
-import type { Booking, RebookingOffer } from '@/api/generated';
-import { getRebookingOfferOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { type Booking, getRebookingOffer, type RebookingOffer } from '@/api/generated';
 import { Button, type ButtonProps } from '@/components/Button';
 import { t } from '@/i18n';
 import { setBookingDraft } from '@/stores/bookingDraft';
-import { showToast } from '@/stores/toast';
+import { showErrorToast } from '@/stores/toast';
 
 import { AlternativeTimesSheet } from './AlternativeTimesSheet';
 
@@ -18,28 +16,30 @@ interface BookAgainButtonProps extends Pick<ButtonProps, 'variant' | 'isSmall'> 
 
 /** Opens Booking setup for the same game in the coming week, or offers the nearest free times. */
 export function BookAgainButton({ booking, ...buttonProps }: BookAgainButtonProps): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {
     data: offer,
-    isFetching,
-    refetch,
-  } = useQuery({
-    ...getRebookingOfferOptions({ path: { id: booking.id } }),
-    enabled: false,
-    meta: { isPersisted: false },
+    isPending,
+    mutate,
+    reset,
+  } = useMutation({
+    mutationFn: async () => (await getRebookingOffer({ path: { id: booking.id } })).data,
+    meta: { invalidatedTags: [] },
+    onError: showErrorToast,
   });
 
   function startBooking({ invitees, playerCount }: RebookingOffer, route: string): void {
-    setIsSheetOpen(false);
+    reset();
     setBookingDraft({ visibility: 'private', invitees, playerCount });
     router.push(route);
   }
 
-  async function loadOffer(): Promise<void> {
-    const { data, error, isSuccess } = await refetch();
-    if (!isSuccess) showToast(getErrorMessage(error), 'error');
-    else if (data.slot) startBooking(data, `/book/${data.slot.id}`);
-    else setIsSheetOpen(true);
+  function loadOffer(): void {
+    // Unlike the hook's own callback, this one does not run once the user has left the screen.
+    mutate(undefined, {
+      onSuccess(newOffer) {
+        if (newOffer.slot) startBooking(newOffer, `/book/${newOffer.slot.id}`);
+      },
+    });
   }
 
   return (
@@ -48,17 +48,17 @@ export function BookAgainButton({ booking, ...buttonProps }: BookAgainButtonProp
         icon="repeat"
         label={t('rebooking.bookAgain')}
         requiresNetwork
-        isLoading={isFetching}
+        isLoading={isPending}
         onPress={loadOffer}
         {...buttonProps}
       />
-      {isSheetOpen && offer && (
+      {offer && !offer.slot && (
         <AlternativeTimesSheet
           club={booking.club}
           offer={offer}
           onSelectSlot={(slot) => startBooking(offer, `/book/${slot.id}`)}
           onOpenClub={() => startBooking(offer, `/clubs/${booking.club.id}`)}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={reset}
         />
       )}
     </>

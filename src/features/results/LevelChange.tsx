@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { ResultPlayer } from '@/api/generated';
 import { Text } from '@/components/Text';
-import { formatLevel, isolateLtr } from '@/utils/text';
+import { formatLevel } from '@/utils/levels';
+import { isolateLtr } from '@/utils/text';
 
 export function formatLevelChange(change: number): string {
   return isolateLtr(`${change > 0 ? '+' : '−'}${formatLevel(Math.abs(change))}`);

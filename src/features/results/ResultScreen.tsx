@@ -6,6 +6,7 @@ import { getResultOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
+import { DateCard } from '@/components/DateCard';
 import { FooterBar } from '@/components/FooterBar';
 import { Header } from '@/components/Header';
 import { ListRow } from '@/components/ListRow';
@@ -17,10 +18,10 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getLocalized, t } from '@/i18n';
 import { useUserId } from '@/stores/session';
-import { formatFullName, formatLevel, joinDetails } from '@/utils/text';
+import { formatLevelLabel } from '@/utils/levels';
+import { formatFullName, joinDetails } from '@/utils/text';
 import { formatDayTime } from '@/utils/time';
 
-import { GameCard } from './GameCard';
 import { LevelChange } from './LevelChange';
 import { ResultSkeleton } from './ResultSkeleton';
 import { ResultStateNotice } from './ResultStateNotice';
@@ -35,7 +36,7 @@ function PlayerRow({ player }: { player: ResultPlayer }): ReactElement {
     <ListRow
       leading={<Avatar name={player.displayName} />}
       title={formatFullName(player)}
-      subtitle={t('common.level', { level: formatLevel(player.levelAfter ?? player.level) })}
+      subtitle={formatLevelLabel(player.levelAfter ?? player.level)}
       trailing={<LevelChange player={player} />}
       onPress={hasProfile ? () => router.push(`/players/${player.id}`) : undefined}
     />
@@ -49,8 +50,8 @@ function ResultContent({ result }: { result: Result }): ReactElement {
     : `/activities/${result.activityId}`;
   return (
     <>
-      <GameCard
-        start={result.playedAt}
+      <DateCard
+        date={result.playedAt}
         title={getLocalized(result, 'clubName')}
         subtitle={joinDetails(
           formatDayTime(result.playedAt),

@@ -7,23 +7,20 @@ import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { ItemList } from '@/components/ItemList';
 import { Column } from '@/components/Layout';
+import { MonthHeader } from '@/components/MonthHeader';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
-import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton } from '@/components/Skeleton';
 import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
 import { openTab } from '@/utils/navigation';
-import { formatDate } from '@/utils/time';
 
 import { ResultCard } from './ResultCard';
 
 function ResultListItem({ result, previous }: { result: Result; previous?: Result }): ReactElement {
-  const month = formatDate(result.playedAt, 'monthYear');
-  const startsMonth = !previous || formatDate(previous.playedAt, 'monthYear') !== month;
   return (
     <Column gap="md">
-      {startsMonth && <SectionHeader title={month} />}
+      <MonthHeader time={result.playedAt} previousTime={previous?.playedAt} />
       <ResultCard result={result} />
     </Column>
   );

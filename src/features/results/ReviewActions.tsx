@@ -2,25 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Result } from '@/api/generated';
 import {
   confirmResultMutation,
   disputeResultMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
+import { ConfirmationButtons } from '@/components/ConfirmationButtons';
 import { Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
-import { showToast } from '@/stores/toast';
+import { showErrorToast, showToast } from '@/stores/toast';
 
 import { formatActorName } from './teams';
-
-/** A refusal refreshes the result, which can unmount these components and any notice in them. */
-function showErrorToast(error: unknown): void {
-  showToast(getErrorMessage(error), 'error');
-}
 
 function DisputeSheet({ result, onClose }: { result: Result; onClose: () => void }): ReactElement {
   const dispute = useMutation({
@@ -30,16 +25,12 @@ function DisputeSheet({ result, onClose }: { result: Result; onClose: () => void
     onSettled: onClose,
   });
   const footer = (
-    <>
-      <Button
-        variant="destructive"
-        label={t('results.confirmDispute')}
-        requiresNetwork
-        isLoading={dispute.isPending}
-        onPress={() => dispute.mutate({ path: { id: result.id } })}
-      />
-      <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
-    </>
+    <ConfirmationButtons
+      confirmLabel={t('results.confirmDispute')}
+      isPending={dispute.isPending}
+      onConfirm={() => dispute.mutate({ path: { id: result.id } })}
+      onCancel={onClose}
+    />
   );
   return (
     <Sheet title={t('results.disputeTitle')} onClose={onClose} footer={footer}>
@@ -57,6 +48,7 @@ interface ReviewActionsProps {
   isSmall?: boolean;
 }
 
+/** Errors are toasts, because a refusal refreshes the result, which can unmount this component. */
 export function ReviewActions({ result, isSmall }: ReviewActionsProps): ReactElement {
   const [isDisputing, setIsDisputing] = useState(false);
   const confirm = useMutation({

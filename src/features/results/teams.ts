@@ -30,11 +30,16 @@ export function findUserTeam(teams: PlayersByTeam, userId: string): Team | undef
   return TEAMS.find((team) => teams[team].some(({ id }) => id === userId));
 }
 
-/** Returns "You, Omer". */
-export function formatTeam(players: PlayerSummary[], userId: string): string {
+/** Returns the players' first names, with "You" first in the user's own team. */
+export function listTeamNames(players: PlayerSummary[], userId: string): string[] {
   const otherNames = players.filter(({ id }) => id !== userId).map(formatFirstName);
   const hasUser = otherNames.length < players.length;
-  return (hasUser ? [t('common.you'), ...otherNames] : otherNames).join(', ');
+  return hasUser ? [t('common.you'), ...otherNames] : otherNames;
+}
+
+/** Returns "You, Omer". */
+export function formatTeam(players: PlayerSummary[], userId: string): string {
+  return listTeamNames(players, userId).join(', ');
 }
 
 /** The only user who can act on a result without having played in it is the organiser. */

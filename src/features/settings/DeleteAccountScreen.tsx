@@ -6,6 +6,7 @@ import {
   deleteAccountMutation,
   getDeletionQuoteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
+import { UNCACHED_QUERY_OPTIONS } from '@/api/queryClient';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { FooterBar } from '@/components/FooterBar';
@@ -96,7 +97,7 @@ function DeletionPreview({ quote }: { quote: DeletionQuote }): ReactElement {
 }
 
 export function DeleteAccountScreen(): ReactElement {
-  const query = useQuery({ ...getDeletionQuoteOptions(), gcTime: 0, meta: { isPersisted: false } });
+  const query = useQuery({ ...getDeletionQuoteOptions(), ...UNCACHED_QUERY_OPTIONS });
   return (
     <Screen header={<Header title={t('settings.deletion.title')} />}>
       <QueryState query={query} skeleton={<ListSkeleton rowCount={3} />}>

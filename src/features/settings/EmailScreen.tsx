@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import * as z from 'zod';
 
-import { getErrorMessage } from '@/api/errors';
 import { requestEmailCode } from '@/api/generated';
 import {
   removeEmailMutation,
@@ -10,13 +9,11 @@ import {
   verifyEmailMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { CodeForm } from '@/features/auth/CodeForm';
 import { RecipientForm } from '@/features/auth/RecipientForm';
 import { useProfile } from '@/hooks/useProfile';
 import { t } from '@/i18n';
-import { showToast } from '@/stores/toast';
+import { showErrorToast, showToast } from '@/stores/toast';
 import { navigateBack } from '@/utils/navigation';
 import { isolateLtr } from '@/utils/text';
 
@@ -72,26 +69,16 @@ export function EmailScreen(): ReactElement {
   const removal = useMutation({
     ...removeEmailMutation(),
     onSuccess: () => showToast(t('settings.email.removed')),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   return (
     <ContactDetailLayout
+      kind="email"
       title={t('settings.email.title')}
+      verifiedValue={currentEmail && isolateLtr(currentEmail)}
       codeForm={newEmail ? <EmailCodeForm email={newEmail} /> : null}
       onLeaveCodeForm={() => setNewEmail(null)}
     >
-      {currentEmail ? (
-        <Notice
-          tone="success"
-          icon="checkmark-circle"
-          title={isolateLtr(currentEmail)}
-          message={t('settings.verified')}
-        />
-      ) : null}
-      <Text role="heading" variant="title">
-        {t(currentEmail ? 'settings.email.changeTitle' : 'settings.email.addTitle')}
-      </Text>
-      <Text color="textSecondary">{t('settings.email.message')}</Text>
       <EmailForm onCodeSent={setNewEmail} />
       {currentEmail ? (
         <Button

@@ -2,8 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { verifyPhoneMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { formatPhone } from '@/features/auth/formatPhone';
 import { PhoneForm } from '@/features/auth/PhoneForm';
 import { SmsCodeForm } from '@/features/auth/SmsCodeForm';
@@ -35,22 +33,12 @@ export function PhoneScreen(): ReactElement {
   const [newPhone, setNewPhone] = useState<string | null>(null);
   return (
     <ContactDetailLayout
+      kind="phone"
       title={t('auth.phone')}
+      verifiedValue={currentPhone && formatPhone(currentPhone)}
       codeForm={newPhone ? <PhoneCodeForm phone={newPhone} /> : null}
       onLeaveCodeForm={() => setNewPhone(null)}
     >
-      {currentPhone ? (
-        <Notice
-          tone="success"
-          icon="checkmark-circle"
-          title={formatPhone(currentPhone)}
-          message={t('settings.verified')}
-        />
-      ) : null}
-      <Text role="heading" variant="title">
-        {t(currentPhone ? 'settings.phone.changeTitle' : 'settings.phone.addTitle')}
-      </Text>
-      <Text color="textSecondary">{t('settings.phone.message')}</Text>
       <PhoneForm onCodeSent={setNewPhone} />
     </ContactDetailLayout>
   );

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Profile } from '@/api/generated';
 import { updateProfileMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { ListCard } from '@/components/Card';
@@ -14,7 +13,7 @@ import { ReminderSettings } from '@/features/profile/ReminderSettings';
 import { useStoreProfile } from '@/features/profile/useStoreProfile';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { t } from '@/i18n';
-import { showToast } from '@/stores/toast';
+import { showErrorToast } from '@/stores/toast';
 
 /** Saves each change at once, and shows the requested value while it is being saved. */
 function usePreference<Field extends 'notifyPrefs' | 'isDiscoverable'>(
@@ -27,7 +26,7 @@ function usePreference<Field extends 'notifyPrefs' | 'isDiscoverable'>(
     scope: { id: 'preferences' },
     meta: { invalidatedTags: ['users'] },
     onSuccess: useStoreProfile(),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   const pendingValue = update.isPending ? (update.variables.body[field] as Profile[Field]) : null;
   return [pendingValue ?? profile[field], (value) => update.mutate({ body: { [field]: value } })];

@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { SlotAlert } from '@/api/generated';
-import { ListCard } from '@/components/Card';
-import { DateTile } from '@/components/DateTile';
-import { ListRow } from '@/components/ListRow';
+import { DateCard } from '@/components/DateCard';
 import { formatWindow } from '@/features/clubs/timeWindow';
 import { getLocalized, t } from '@/i18n';
 import { isolateName, joinDetails, joinNames } from '@/utils/text';
@@ -20,18 +18,16 @@ export function formatAlertClubs({ clubs }: Pick<SlotAlert, 'clubs'>): string {
 
 export function AlertRow({ alert, trailing }: AlertRowProps): ReactElement {
   return (
-    <ListCard>
-      <ListRow
-        leading={<DateTile date={alert.date} />}
-        title={formatAlertClubs(alert) || t('slotAlerts.noClub')}
-        subtitle={joinDetails(
-          formatDate(alert.date, 'dayMonth'),
-          formatWindow(alert),
-          formatMinutes(alert.durationMin),
-          alert.court ? getLocalized(alert.court, 'name') : t('slotAlerts.anyCourt'),
-        )}
-        trailing={trailing}
-      />
-    </ListCard>
+    <DateCard
+      date={alert.date}
+      title={formatAlertClubs(alert) || t('slotAlerts.noClub')}
+      subtitle={joinDetails(
+        formatDate(alert.date, 'dayMonth'),
+        formatWindow(alert),
+        formatMinutes(alert.durationMin),
+        alert.court ? getLocalized(alert.court, 'name') : t('slotAlerts.anyCourt'),
+      )}
+      trailing={trailing}
+    />
   );
 }

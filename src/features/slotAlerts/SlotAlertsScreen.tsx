@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { getErrorCode, getErrorMessage } from '@/api/errors';
+import { getErrorCode } from '@/api/errors';
 import type { SlotAlert } from '@/api/generated';
 import {
   deleteSlotAlertMutation,
@@ -22,7 +22,7 @@ import { PushPermissionPrompt } from '@/features/notifications/PushPermissionPro
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { t } from '@/i18n';
-import { showToast } from '@/stores/toast';
+import { showErrorToast, showToast } from '@/stores/toast';
 import { openTab } from '@/utils/navigation';
 import { formatDate } from '@/utils/time';
 
@@ -37,7 +37,7 @@ function DeleteAlertButton({ alert }: { alert: SlotAlert }): ReactElement {
     onSettled(_data, error) {
       // The server deletes an alert by itself once it has notified or lapsed.
       if (error && getErrorCode(error) !== 'not_found') {
-        showToast(getErrorMessage(error), 'error');
+        showErrorToast(error);
         return;
       }
       queryClient.setQueryData(

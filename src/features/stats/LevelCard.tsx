@@ -9,8 +9,8 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { formatLevelChange } from '@/features/results/LevelChange';
 import { t } from '@/i18n';
+import { formatLevel } from '@/utils/levels';
 import { openTab } from '@/utils/navigation';
-import { formatLevel } from '@/utils/text';
 import { DAY_MS, formatDuration } from '@/utils/time';
 
 import { getTrendSpanMs } from './chartLayout';

@@ -7,14 +7,15 @@ import type { LevelPoint } from '@/api/generated';
 import { Text } from '@/components/Text';
 import { Colors, Radius, Spacing } from '@/constants/theme';
 import { t } from '@/i18n';
-import { formatLevel, joinDetails } from '@/utils/text';
-import { formatDate } from '@/utils/time';
+import { formatLevel } from '@/utils/levels';
+import { clampValue } from '@/utils/numbers';
+import { joinDetails } from '@/utils/text';
+import { formatDate, getYear } from '@/utils/time';
 
 import {
   CHART_HEIGHT,
   computeChartLayout,
   findNearestIndex,
-  getYear,
   PLOT,
   type PlottedPoint,
 } from './chartLayout';
@@ -32,10 +33,6 @@ const buildAreaPath = area<PlottedPoint>(
   PLOT.bottom,
   ({ y }) => y,
 );
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 function describePoint({ level, time }: LevelPoint): string {
   return joinDetails(formatLevel(level), `${formatDate(time, 'dayMonth')} ${getYear(time)}`);

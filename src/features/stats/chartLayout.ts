@@ -1,6 +1,6 @@
 import type { LevelPoint } from '@/api/generated';
-import { formatLevel } from '@/utils/text';
-import { DAY_MS, formatDate, getLocalDate, type TimeValue } from '@/utils/time';
+import { formatLevel } from '@/utils/levels';
+import { DAY_MS, formatDate, getYear } from '@/utils/time';
 
 export const CHART_HEIGHT = 140;
 export const PLOT = { left: 32, rightMargin: 10, top: 14, bottom: 108 };
@@ -27,10 +27,6 @@ interface ChartLayout {
 export function getTrendSpanMs(trend: LevelPoint[]): number {
   const times = trend.map(({ time }) => Date.parse(time));
   return Math.max(...times) - Math.min(...times);
-}
-
-export function getYear(time: TimeValue): string {
-  return getLocalDate(time).slice(0, 4);
 }
 
 function formatTimeTick(time: number, spanMs: number): string {

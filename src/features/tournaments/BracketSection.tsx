@@ -6,13 +6,14 @@ import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
 import { ListSkeleton } from '@/components/Skeleton';
+import { listTeamNames } from '@/features/results/teams';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { joinNames } from '@/utils/text';
 import { formatDeadline } from '@/utils/time';
 
-import { findPair, listPairNames, useBracket } from './bracket';
+import { findPair, useBracket } from './bracket';
 import { BracketTree } from './BracketTree';
 
 function ChampionNotice({ bracket }: { bracket: Bracket }): ReactElement | null {
@@ -23,7 +24,9 @@ function ChampionNotice({ bracket }: { bracket: Bracket }): ReactElement | null 
     <Notice
       tone="success"
       icon="trophy"
-      title={t('tournaments.champions', { names: joinNames(listPairNames(champion, userId)) })}
+      title={t('tournaments.champions', {
+        names: joinNames(listTeamNames(champion.players, userId)),
+      })}
       trailing={
         <AvatarStack
           names={champion.players.map((player) => player.displayName)}

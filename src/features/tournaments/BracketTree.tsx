@@ -6,6 +6,7 @@ import { ScrollRow } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { Colors, MAX_LABEL_FONT_SCALE, Spacing } from '@/constants/theme';
 import { useUserId } from '@/stores/session';
+import { clampValue } from '@/utils/numbers';
 
 import { countRounds, findUserPair, isMatchOfPair } from './bracket';
 import { MATCH_CARD_HEIGHT, MatchCard } from './MatchCard';
@@ -41,7 +42,7 @@ function RoundColumn({
   const { fontScale } = useWindowDimensions();
   const userPair = findUserPair(bracket, useUserId());
   const roundCount = countRounds(bracket);
-  const cardWidth = MATCH_CARD_WIDTH * Math.min(Math.max(fontScale, 1), MAX_LABEL_FONT_SCALE);
+  const cardWidth = MATCH_CARD_WIDTH * clampValue(fontScale, 1, MAX_LABEL_FONT_SCALE);
   const cellHeight = FIRST_ROUND_CELL_HEIGHT * 2 ** roundIndex;
   const matches = bracket.matches.filter((match) => match.roundIndex === roundIndex);
   return (

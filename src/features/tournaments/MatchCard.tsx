@@ -8,11 +8,12 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Colors, Radius, Shadows } from '@/constants/theme';
 import { formatScore } from '@/features/results/formatScore';
+import { listTeamNames } from '@/features/results/teams';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { isolateLtr } from '@/utils/text';
 
-import { findPair, findUserPair, isMatchOfPair, listPairNames } from './bracket';
+import { findPair, findUserPair, isMatchOfPair } from './bracket';
 
 export const MATCH_CARD_HEIGHT = 78;
 
@@ -34,7 +35,9 @@ function buildSide(
   const isWinner = pair?.id === match.winnerPairId;
   const isUserPair = pair !== undefined && pair === findUserPair(bracket, userId);
   return {
-    label: pair ? listPairNames(pair, userId).join(t('tournaments.nameSeparator')) : placeholder,
+    label: pair
+      ? listTeamNames(pair.players, userId).join(t('tournaments.nameSeparator'))
+      : placeholder,
     gamesBySet: match.sets.map((set) => set[team]),
     isWinner,
     isEmphasized: match.winnerPairId ? isWinner : isUserPair,

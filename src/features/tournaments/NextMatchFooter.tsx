@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import type { Activity } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { FooterBar } from '@/components/FooterBar';
+import { listTeamNames } from '@/features/results/teams';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { joinNames } from '@/utils/text';
 
-import { findPair, findUserPair, isMatchOfPair, listPairNames, useBracket } from './bracket';
+import { findPair, findUserPair, isMatchOfPair, useBracket } from './bracket';
 
 /** Leads to Score entry while the user has a match with known opponents and no score. */
 export function NextMatchFooter({ activity }: { activity: Activity }): ReactElement | null {
@@ -27,7 +28,9 @@ export function NextMatchFooter({ activity }: { activity: Activity }): ReactElem
   if (!opponents) return null;
   return (
     <FooterBar
-      caption={t('tournaments.nextMatch', { names: joinNames(listPairNames(opponents, userId)) })}
+      caption={t('tournaments.nextMatch', {
+        names: joinNames(listTeamNames(opponents.players, userId)),
+      })}
     >
       <Button
         label={t('tournaments.enterScore')}

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import type { ActivityDetail, RosterPlayer } from '@/api/generated';
 import { setTournamentPartnerMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { Avatar, OpenSeatAvatar } from '@/components/Avatar';
@@ -10,8 +9,9 @@ import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { t } from '@/i18n';
 import { useUserId } from '@/stores/session';
-import { showToast } from '@/stores/toast';
-import { formatFirstName, formatLevel } from '@/utils/text';
+import { showErrorToast } from '@/stores/toast';
+import { formatLevelLabel } from '@/utils/levels';
+import { formatFirstName } from '@/utils/text';
 
 import { PartnerSheet } from './PartnerSheet';
 
@@ -23,13 +23,13 @@ interface PartnerRequestRowProps {
 function PartnerRequestRow({ activityId, requester }: PartnerRequestRowProps): ReactElement {
   const mutation = useMutation({
     ...setTournamentPartnerMutation(),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   return (
     <ListRow
       leading={<Avatar name={requester.displayName} />}
       title={t('tournaments.partner.request', { name: formatFirstName(requester) })}
-      subtitle={t('common.level', { level: formatLevel(requester.level) })}
+      subtitle={formatLevelLabel(requester.level)}
       trailing={
         <Button
           isSmall

@@ -12,7 +12,8 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useShareActivity } from '@/features/activities/useShareActivity';
 import { t } from '@/i18n';
-import { formatFullName, formatLevel, joinDetails } from '@/utils/text';
+import { formatLevelLabel } from '@/utils/levels';
+import { formatFullName, joinDetails } from '@/utils/text';
 
 import { listPartnerCandidates } from './partners';
 
@@ -56,7 +57,7 @@ export function PartnerSheet({ activity, user, onClose }: PartnerSheetProps): Re
             leading={<Avatar name={player.displayName} size={38} />}
             title={formatFullName(player)}
             subtitle={joinDetails(
-              t('common.level', { level: formatLevel(player.level) }),
+              formatLevelLabel(player.level),
               player.partnerId === user.id && t('tournaments.partner.choseYou'),
             )}
             isSelected={partnerId === player.id}

@@ -4,8 +4,6 @@ import type { Bracket, BracketMatch, BracketPair } from '@/api/generated';
 import { getBracketOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { ACTIVITY_POLL_INTERVAL_MS } from '@/features/activities/useActivity';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { t } from '@/i18n';
-import { formatFirstName } from '@/utils/text';
 
 export function useBracket(activityId: string): UseQueryResult<Bracket> {
   return useScreenQuery({
@@ -29,10 +27,4 @@ export function findUserPair(bracket: Bracket, userId: string): BracketPair | un
 
 export function isMatchOfPair(match: BracketMatch, pair: BracketPair | undefined): boolean {
   return pair !== undefined && (match.pairAId === pair.id || match.pairBId === pair.id);
-}
-
-/** Returns the pair's first names, with "You" first in the user's own pair. */
-export function listPairNames(pair: BracketPair, userId: string): string[] {
-  const otherNames = pair.players.filter((player) => player.id !== userId).map(formatFirstName);
-  return otherNames.length < pair.players.length ? [t('common.you'), ...otherNames] : otherNames;
 }

@@ -36,7 +36,6 @@ export const bookingChanges = {
   sharing: {
     summary: 'Padel at {{club}}, {{court}}, on {{date}} at {{time}}.',
     invitation: '{{summary}} Join us and pay your share on Reva:\n{{url}}',
-    failed: 'We couldn’t open sharing on this phone.',
   },
   visibility: {
     title: 'Who can join?',

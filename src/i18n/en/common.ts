@@ -9,6 +9,7 @@ export const common = {
   delete: 'Delete',
   edit: 'Edit',
   share: 'Share',
+  shareFailed: 'We couldn’t open sharing on this phone.',
   retry: 'Try again',
   seeAll: 'See all',
   loading: 'Loading',

@@ -39,7 +39,6 @@ export const bookingChanges: Translation<typeof english> = {
   sharing: {
     summary: 'פאדל: {{club}}, {{court}}, {{date}} בשעה {{time}}.',
     invitation: '{{summary}} מצטרפים ומשלמים באפליקציית רבע:\n{{url}}',
-    failed: 'לא הצלחנו לפתוח את השיתוף בטלפון הזה.',
   },
   visibility: {
     title: 'למי המשחק פתוח?',

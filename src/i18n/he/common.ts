@@ -12,6 +12,7 @@ export const common: Translation<typeof english> = {
   delete: 'מחיקה',
   edit: 'עריכה',
   share: 'שיתוף',
+  shareFailed: 'לא הצלחנו לפתוח את השיתוף בטלפון הזה.',
   retry: 'לנסות שוב',
   seeAll: 'הכול',
   loading: 'בטעינה',

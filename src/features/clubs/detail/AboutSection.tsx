@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { Radius } from '@/constants/theme';
-import { describeCancellationPolicy } from '@/features/bookings/CancellationPolicy';
+import { describeCancellationPolicy } from '@/features/bookings/cancellationTerms';
 import { ClubLocationMap } from '@/features/map/ClubLocationMap';
 import { getLocalized, t } from '@/i18n';
 import { isolateLtr, joinDetails } from '@/utils/text';

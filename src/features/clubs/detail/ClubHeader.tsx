@@ -8,16 +8,16 @@ import { PhotoHeader } from '@/components/PhotoHeader';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { useOrigin } from '@/hooks/useOrigin';
+import { useShareText } from '@/hooks/useShareText';
 import { useShareUrl } from '@/hooks/useShareUrl';
 import { getLocalized, t } from '@/i18n';
-import { useServices } from '@/services/context';
 import { joinDetails } from '@/utils/text';
 
 import { formatClubLocation, formatCourtCount } from '../clubText';
 import { PhotoPager } from './PhotoPager';
 
 function ShareButton({ club, isFloating }: { club: Club; isFloating?: boolean }): ReactElement {
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   const message = t('clubs.shareMessage', {
     club: getLocalized(club, 'name'),
     city: getLocalized(club, 'city'),
@@ -28,7 +28,7 @@ function ShareButton({ club, isFloating }: { club: Club; isFloating?: boolean })
       icon="share-outline"
       label={t('common.share')}
       isFloating={isFloating}
-      onPress={() => shareSheet.shareText(message)}
+      onPress={() => shareText(message)}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Club, Court, SlotAlert, SlotDuration } from '@/api/generated';
+import type { Club, Court, SlotDuration } from '@/api/generated';
 import { listSlotAlertsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Column } from '@/components/Layout';
 import { SlotAlertSheet } from '@/features/slotAlerts/SlotAlertSheet';
@@ -10,14 +10,10 @@ import { getLocalized } from '@/i18n';
 import { formatMinuteOfDay, getLocalDate } from '@/utils/time';
 
 import type { SlotCriteria } from '../timeWindow';
+import { findAlertCourt, getCellWindow, isAlertForCell } from './cellAlerts';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { GridFrame } from './GridFrame';
-import {
-  findInitialRowIndex,
-  type GridCell,
-  type GridLayout,
-  listFreeRowIndexes,
-} from './gridLayout';
+import { findInitialRowIndex, type GridCell, type GridLayout } from './gridLayout';
 import { SlotCell } from './SlotCell';
 
 interface DayGridProps {
@@ -28,16 +24,6 @@ interface DayGridProps {
   fromMin: number;
   layout: GridLayout;
   now: number;
-}
-
-function isAlertForCell(alert: SlotAlert, court: Court, criteria: SlotCriteria): boolean {
-  return (
-    (!alert.court || alert.court.courtId === court.courtId) &&
-    alert.date === criteria.date &&
-    alert.durationMin === criteria.durationMin &&
-    alert.fromMin < criteria.toMin &&
-    criteria.fromMin < alert.toMin
-  );
 }
 
 export function DayGrid({
@@ -53,23 +39,8 @@ export function DayGrid({
   const alerts = useScreenQuery(listSlotAlertsOptions()).data?.items ?? [];
   const clubAlerts = alerts.filter((alert) => alert.clubs.some(({ id }) => id === club.id));
 
-  function getCellCriteria({ rowIndex, rowCount }: GridCell): SlotCriteria {
-    const rows = layout.rows.slice(rowIndex, rowIndex + rowCount);
-    return {
-      date,
-      durationMin,
-      fromMin: Math.min(...rows.map((row) => row.fromMin)),
-      toMin: Math.max(...rows.map((row) => row.toMin)),
-    };
-  }
-
-  /** An alert is for any court, unless another court is already free in the cell's rows. */
-  function findAlertCourt({ slot, rowIndex, rowCount }: GridCell): Court | undefined {
-    const isOtherCourtFree = listFreeRowIndexes(layout).some(
-      (index) => index >= rowIndex && index < rowIndex + rowCount,
-    );
-    if (!isOtherCourtFree) return undefined;
-    return club.courts.find((court) => court.courtId === slot.courtId);
+  function getCellCriteria(cell: GridCell): SlotCriteria {
+    return { date, durationMin, ...getCellWindow(layout, cell) };
   }
 
   function renderCell(court: Court, cell: GridCell): ReactElement {
@@ -106,7 +77,7 @@ export function DayGrid({
         <SlotAlertSheet
           criteria={getCellCriteria(alertCell)}
           clubs={[club]}
-          court={findAlertCourt(alertCell)}
+          court={findAlertCourt(layout, alertCell)}
           onClose={() => setAlertCell(null)}
         />
       )}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { Booking } from '@/api/generated';
 import { getBookingResultOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { SlotSummaryCard } from '@/features/bookings/SlotSummaryCard';
+import { isClosed } from '@/features/bookings/status';
 import { useBooking } from '@/features/bookings/useBooking';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/i18n';
@@ -14,8 +15,7 @@ import { ScoreEntryLayout, ScoreEntryUnavailable } from './ScoreEntryLayout';
 import { ScoreForm } from './ScoreForm';
 
 function findRefusalReason(booking: Booking, userId: string, now: number): string | null {
-  if (booking.state === 'cancelled' || booking.state === 'expired')
-    return t('errors.booking_closed');
+  if (isClosed(booking)) return t('errors.booking_closed');
   if (now < Date.parse(booking.slot.start)) return t('errors.game_not_started');
   if (booking.organiserId !== userId) return t('results.awaitingOrganiser');
   return booking.shares.filter(({ player }) => player).length < 2 ? t('results.noOpponent') : null;

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 
 import type { TournamentMatch } from '@/api/generated';
 import { getTournamentMatchOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { DateCard } from '@/components/DateCard';
 import { getRoundName } from '@/features/tournaments/rounds';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getLocalized, t } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { joinDetails } from '@/utils/text';
 
-import { GameCard } from '../GameCard';
 import { findUserTeam, getOtherTeam } from '../teams';
 import { ScoreEntryLayout, ScoreEntryUnavailable } from './ScoreEntryLayout';
 import { ScoreForm } from './ScoreForm';
@@ -27,8 +27,8 @@ function MatchScoreForm({ match }: { match: TournamentMatch }): ReactElement {
   }
   return (
     <ScoreForm source={{ matchId: match.id }} initialTeams={{ A: teams[ownTeam], B: opponents }}>
-      <GameCard
-        start={match.start}
+      <DateCard
+        date={match.start}
         title={getLocalized(match, 'title')}
         subtitle={joinDetails(
           getRoundName(match.roundIndex, match.roundCount),

@@ -1,10 +1,9 @@
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@/i18n/pluralRules';
 
 import {
   describeCancellationPolicy,
   describeCancellationTerms,
-} from '@/features/bookings/CancellationPolicy';
+} from '@/features/bookings/cancellationTerms';
 
 const TERMS = { freeCancellationUntil: '2025-01-13T17:00:00Z', cancellationTiers: [] };
 const DEADLINE = Date.parse(TERMS.freeCancellationUntil);

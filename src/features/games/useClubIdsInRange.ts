@@ -4,7 +4,7 @@ import type { ClubSummary, Coordinates } from '@/api/generated';
 import { listClubsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { useOrigin } from '@/hooks/useOrigin';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { formatDistance, getDistanceKm } from '@/utils/distance';
+import { getDistanceKm } from '@/utils/distance';
 
 /** The most `clubId` parameters that GET /games accepts. */
 const MAX_CLUB_IDS = 150;
@@ -29,9 +29,4 @@ export function useClubIdsInRange(radiusKm: number | null): UseQueryResult<strin
     select: ({ items }) =>
       origin && radiusKm !== null ? listClubIdsInRange(items, origin, radiusKm) : undefined,
   });
-}
-
-export function useDistanceLabel(club: Coordinates): string | undefined {
-  const { origin } = useOrigin();
-  return origin && formatDistance(getDistanceKm(origin, club));
 }
