@@ -53,3 +53,5 @@ def configure_logging(level: int = logging.INFO) -> None:
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING)
+    # APScheduler warns at every interval while a job is still working through a backlog.
+    logging.getLogger("apscheduler").setLevel(logging.ERROR)

@@ -8,6 +8,7 @@ import httpx
 import structlog
 from sqlalchemy import Update, select, update
 
+from reva.core.database_errors import describe_database_error, is_transient_database_error
 from reva.core.errors import ServiceUnavailableError
 from reva.feed.models import Feed
 from reva.feed.parsing import FeedFormatError, FeedPage, parse_page
@@ -116,7 +117,10 @@ async def poll_feed(runtime: Runtime, feed: Feed) -> None:
         logger.warning("feed_postponed", reason=str(error))
         await record_failure(runtime, feed, str(error), can_retry=True)
     except Exception as error:
-        logger.exception("feed_failed")
+        if is_transient_database_error(error):
+            logger.warning("feed_postponed", reason=describe_database_error(error))
+        else:
+            logger.exception("feed_failed")
         await record_failure(runtime, feed, type(error).__name__, can_retry=True)
 
 

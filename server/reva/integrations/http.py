@@ -1,4 +1,5 @@
 from collections.abc import Container
+from typing import Any
 
 import httpx
 import structlog
@@ -12,9 +13,20 @@ CONNECT_TIMEOUT_SECONDS = 2
 RESPONSE_TIMEOUT_SECONDS = 8
 
 
+class ServiceClient(httpx.AsyncClient):
+    async def send(self, request: httpx.Request, **options: Any) -> httpx.Response:
+        try:
+            return await super().send(request, **options)
+        except AttributeError as error:
+            # uvloop discards a socket that is reset as it connects, and anyio still inspects it.
+            if error.name != "getpeername":
+                raise
+            raise httpx.ConnectError("The connection was reset", request=request) from error
+
+
 def create_http_client() -> httpx.AsyncClient:
     timeout = httpx.Timeout(RESPONSE_TIMEOUT_SECONDS, connect=CONNECT_TIMEOUT_SECONDS)
-    return httpx.AsyncClient(timeout=timeout)
+    return ServiceClient(timeout=timeout)
 
 
 async def send_request(
