@@ -12,6 +12,8 @@ from reva.activities.lifecycle import lock_activity, lock_activity_rows
 from reva.activities.models import Activity, ActivityState, ActivityType
 from reva.activities.notifications import CANCELLED_BY_CLUB, RESCHEDULED, notify_participants
 from reva.activities.rules import get_registration_deadline
+from reva.availability.versions import increment_availability_version
+from reva.clubs.models import Club
 from reva.payments.models import RefundReason
 
 
@@ -76,6 +78,8 @@ async def apply_listings(
 async def update_activity(
     session: AsyncSession, activity: Activity, columns: PublishedColumns, now: datetime
 ) -> None:
+    if columns.club_id != activity.club_id:
+        await transfer_registrations(session, activity, columns.club_id, now)
     has_moved = (activity.start, activity.club_id) != (columns.start, columns.club_id)
     # An unchanged count is older than our latest registrations, so it does not include them.
     if columns.reported_registration_count != activity.reported_registration_count:
@@ -90,6 +94,20 @@ async def update_activity(
     if activity.state == ActivityState.CANCELLED and can_reopen:
         activity.state = ActivityState.SCHEDULED
         activity.cancellation_reason = None
+
+
+async def transfer_registrations(
+    session: AsyncSession, activity: Activity, club_id: UUID, now: datetime
+) -> None:
+    """Move the registrations to the feed of `club_id`, or refund them if that club is unknown."""
+    if await session.get(Club, club_id) is None:
+        await cancel_activity(
+            session, activity, RefundReason.CANCELLED_BY_CLUB, CANCELLED_BY_CLUB, now
+        )
+        return
+    for registration in activity.active_registrations:
+        registration.change_number = await increment_availability_version(session, club_id)
+        registration.club_id = club_id
 
 
 async def reschedule_registrations(

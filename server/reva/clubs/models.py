@@ -55,6 +55,8 @@ class Slot(Entity):
         CheckConstraint('"end" > start', name="positive_duration"),
     )
 
+    # The row id of the Slot item that offers this time.
+    feed_item_id: Mapped[UUID | None] = mapped_column(index=True)
     # No foreign key: the feed can deliver a slot before its court.
     court_id: Mapped[UUID]
     start: Mapped[datetime]

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import Uuid, any_, delete, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -55,9 +55,11 @@ def build_court_rows(
     ]
 
 
-def build_slot_row(slot_id: UUID, court_id: UUID, slot: SlotData) -> dict[str, object]:
+def build_slot_row(item_id: UUID, court_id: UUID, slot: SlotData) -> dict[str, object]:
     return {
-        "id": slot_id,
+        # A moved slot gets a new id, so that nobody books a court or a time that they never saw.
+        "id": uuid5(item_id, f"{court_id} {slot.start_date.timestamp()} {slot.duration}"),
+        "feed_item_id": item_id,
         "court_id": court_id,
         "start": slot.start_date,
         "end": slot.get_end_time(),
@@ -99,18 +101,18 @@ async def store_slot_items(
     """Replace or delete each item's slot, and return the ids of the changed clubs."""
     if not items:
         return set()
-    is_item_slot = Slot.id == any_(literal([item.row_id for item in items], ARRAY(Uuid)))
+    is_item_slot = Slot.feed_item_id == any_(literal([item.row_id for item in items], ARRAY(Uuid)))
     previous_court_ids = await session.scalars(
         delete(Slot).where(is_item_slot).returning(Slot.court_id)
     )
-    slots_by_id = {item.row_id: item.data for item in items if item.data}
+    slots_by_item_id = {item.row_id: item.data for item in items if item.data}
     court_ids_by_external_id = {
         external_id: derive_court_id(source_name, external_id)
-        for external_id in {slot.facility_use for slot in slots_by_id.values()}
+        for external_id in {slot.facility_use for slot in slots_by_item_id.values()}
     }
     rows = [
-        build_slot_row(slot_id, court_ids_by_external_id[slot.facility_use], slot)
-        for slot_id, slot in slots_by_id.items()
+        build_slot_row(item_id, court_ids_by_external_id[slot.facility_use], slot)
+        for item_id, slot in slots_by_item_id.items()
     ]
     if rows:
         await session.execute(build_bulk_insert(Slot, rows))

@@ -13,9 +13,12 @@ from reva.users.levels import convert_to_level
 from reva.users.models import User
 
 PLAYER_ID = bindparam("player_id", type_=Uuid())
+# Counting an invitation by phone that is not accepted would disclose whose number it is.
+SELECT_PLAYER_BOOKING_IDS = select(Share.booking_id).where(
+    Share.user_id == PLAYER_ID, IS_CURRENT_SEAT, Share.invited_phone.is_(None)
+)
 COUNT_PLAYED_GAMES = select(func.count()).where(
-    Booking.state == BookingState.PLAYED,
-    Booking.id.in_(select(Share.booking_id).where(Share.user_id == PLAYER_ID, IS_CURRENT_SEAT)),
+    Booking.state == BookingState.PLAYED, Booking.id.in_(SELECT_PLAYER_BOOKING_IDS)
 )
 COUNT_SHARED_GAMES = COUNT_PLAYED_GAMES.where(Booking.id.in_(SELECT_VIEWER_BOOKING_IDS))
 SELECT_PLAYER = select(

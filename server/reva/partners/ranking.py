@@ -4,8 +4,7 @@ from uuid import UUID
 from sqlalchemy import Double, Uuid, any_, bindparam, desc, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from reva.core.errors import InvalidFieldsError
-from reva.core.pagination import Page
+from reva.core.pagination import InvalidCursorError, Page
 from reva.partners.queries import SELECT_PARTNERS, build_partner
 from reva.partners.schemas import Partner
 from reva.partners.scoring import MIN_SCORE, SELECT_SCORES, load_viewer_parameters
@@ -47,7 +46,7 @@ def decode_rank(cursor: str) -> Rank:
         score_text, id_text = cursor.split("_")
         return Rank(float(score_text), UUID(id_text))
     except ValueError:
-        raise InvalidFieldsError({"cursor": "must be the nextCursor of a page"}) from None
+        raise InvalidCursorError from None
 
 
 async def list_partners(

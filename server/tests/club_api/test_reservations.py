@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from reva.club_api.keys import issue_key
@@ -97,3 +99,22 @@ async def test_new_key_revokes_previous_key(club_system, runtime):
         await issue_key(session, club_system.court.club_id)
 
     assert read_error(await club_system.request("GET", FEED_PATH)) == (401, "unauthorized")
+
+
+async def test_club_can_cancel_game_in_progress(club_system, game, clock):
+    await game.organiser.cover_rest(game.booking)
+    clock.set_time(game.slot.end - timedelta(minutes=1))
+
+    await club_system.request("POST", f"{FEED_PATH}/{game.booking['id']}/cancel")
+
+    booking = await game.organiser.get_booking(game.booking)
+    assert (booking["state"], booking["paidAgorot"]) == ("cancelled", 0)
+
+
+async def test_club_cannot_cancel_played_game(club_system, game, clock):
+    await game.organiser.cover_rest(game.booking)
+    clock.set_time(game.slot.end)
+
+    response = await club_system.request("POST", f"{FEED_PATH}/{game.booking['id']}/cancel")
+
+    assert read_error(response) == (409, "game_started")

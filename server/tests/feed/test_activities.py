@@ -3,7 +3,8 @@ from datetime import timedelta
 
 import pytest
 
-from reva.activities.models import Activity
+from reva.activities.models import Activity, ClassSession
+from reva.club_api.reservations import list_changed_reservations
 from reva.feed.items import derive_club_id
 from reva.feed.parsing import FeedFormatError, parse_item
 from reva.feed.storage import store_items
@@ -233,3 +234,29 @@ async def test_redelivered_capacity_frees_no_seat(store_page, player, activity):
     await store_page(item)
 
     assert (await get_activity(player, activity))["registeredCount"] == 8
+
+
+async def test_new_club_receives_registrations(factory, runtime, store_page, activity, player):
+    registration = await create_registration(player, activity)
+    new_club = await factory.create_club(id=derive_club_id(SOURCE_NAME, "annex"))
+
+    await store_page(build_item("SessionSeries", location={"@id": "annex"}))
+
+    async with runtime.database.open_read_session() as session:
+        [item] = await list_changed_reservations(session, new_club.id, after_change_number=0)
+    assert str(item.id) == registration["id"]
+
+
+async def test_move_to_unknown_club_refunds_players(store_page, activity, player):
+    payment = await register_and_pay(player, activity)
+
+    await store_page(build_item("SessionSeries", location={"@id": "unknown"}))
+
+    assert await list_refund_amounts(player, payment) == [9010]
+
+
+async def test_pruning_deletes_past_class_sessions(runtime, activity, run_jobs):
+    await run_jobs(at=ACTIVITY_START + timedelta(days=1))
+
+    async with runtime.database.open_read_session() as session:
+        assert await session.get(ClassSession, activity.id) is None

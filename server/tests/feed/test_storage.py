@@ -1,10 +1,11 @@
 import pytest
 from sqlalchemy import event, func, select
 
-from reva.feed.jobs import prune_past_slots
+from reva.feed.jobs import prune_past_items
 from reva.feed.models import FeedItemVersion
 from tests.support.factory import parse_local_time
 from tests.support.feed import build_deletion, build_facility_item, build_slot_item
+from tests.support.player import read_error
 
 
 async def list_grid_states(player, feed):
@@ -161,7 +162,7 @@ async def test_pruning_deletes_slots_of_past_days_only(feed, runtime, clock):
     )
     clock.set_time(parse_local_time("2027-01-12 12:00"))
 
-    await prune_past_slots(runtime)
+    await prune_past_items(runtime)
 
     assert await feed.list_prices() == [20_000]
 
@@ -170,7 +171,44 @@ async def test_pruning_deletes_versions_of_past_slots(feed, runtime, clock):
     await feed.publish_page(build_slot_item())
     clock.set_time(parse_local_time("2027-01-13 00:00"))
 
-    await prune_past_slots(runtime)
+    await prune_past_items(runtime)
 
     async with runtime.database.open_read_session() as session:
         assert await session.scalar(select(func.count(FeedItemVersion.id))) == 0
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_error"),
+    [
+        ({"price": 260}, (409, "price_changed")),
+        ({"startDate": "2027-01-12T18:00:00Z"}, (404, "not_found")),
+        ({"duration": "PT1H"}, (404, "not_found")),
+        ({"facilityUse": "https://club.test/courts/2"}, (404, "not_found")),
+    ],
+    ids=["price", "start", "duration", "court"],
+)
+async def test_changed_slot_cannot_be_booked_as_it_was_seen(feed, player, fields, expected_error):
+    await feed.publish_page(build_facility_item(court_numbers=(1, 2)), build_slot_item())
+    [original_slot] = await feed.list_slots()
+
+    await feed.publish_page(build_slot_item(modified=2, **fields))
+
+    assert read_error(await player.request_booking(original_slot)) == expected_error
+
+
+async def test_moved_slot_replaces_its_previous_time(feed):
+    await feed.publish_page(build_slot_item())
+
+    await feed.publish_page(build_slot_item(modified=2, startDate="2027-01-12T18:00:00Z"))
+
+    [slot] = await feed.list_slots()
+    assert slot.start == parse_local_time("2027-01-12 20:00")
+
+
+async def test_booking_keeps_time_and_price_of_changed_slot(feed, player):
+    await feed.publish_page(build_facility_item(), build_slot_item())
+    booking = await player.create_booking(*await feed.list_slots())
+
+    await feed.publish_page(build_slot_item(modified=2, price=300, duration="PT2H"))
+
+    assert (await player.get_booking(booking))["slot"] == booking["slot"]

@@ -54,3 +54,12 @@ async def test_response_holds_no_phone_email_or_coordinates(factory, player, pat
     assert other.id in response.text
     for value in (other.phone, "@", "32.13", "34.87", '"lat"', '"lng"'):
         assert value not in response.text
+
+
+async def test_unaccepted_phone_invitation_is_no_shared_game(factory, player, run_jobs):
+    invitee = await factory.create_player()
+    slot = await factory.create_slot(price_agorot=0)
+    await player.create_booking(slot, [{"phone": invitee.phone, "label": "Dana"}])
+    await run_jobs(at=slot.end)
+
+    assert (await player.get_json(f"/players/{invitee.id}"))["sharedGameCount"] == 0

@@ -11,9 +11,10 @@ from reva.bookings.changes.notifications import (
 from reva.bookings.changes.plans import ChangePlan, plan_change
 from reva.bookings.changes.quotes import compute_figures, compute_quote_id
 from reva.bookings.changes.schemas import Change, ChangeQuote, SetVisibilityChange
+from reva.bookings.errors import GameStartedError
 from reva.bookings.events import publish_game_update
-from reva.bookings.lifecycle import require_changeable
-from reva.bookings.models import Booking, Visibility
+from reva.bookings.lifecycle import require_not_closed
+from reva.bookings.models import Booking, BookingState, Visibility
 from reva.bookings.notifications import notify_invitees
 from reva.bookings.rate_limits import list_invitation_limits
 from reva.bookings.seats import assign_seats, require_distinct_accounts
@@ -57,8 +58,13 @@ async def apply_change(
 
 
 async def cancel_booking_by_club(session: AsyncSession, booking: Booking, now: datetime) -> None:
-    """Cancel the locked `booking`, refund its players in full and notify them."""
-    require_changeable(booking, now)
+    """Cancel the locked `booking`, refund its players in full and notify them.
+
+    Unlike a player, a club can cancel a game in progress, as it must when rain starts.
+    """
+    require_not_closed(booking)
+    if booking.state == BookingState.PLAYED:
+        raise GameStartedError("A club can cancel a booking only until its slot ends")
     plan = ChangePlan([], RefundReason.CANCELLED_BY_CLUB)
     await execute_plan(session, booking, plan, CLUB_CANCELLED_TITLE, actor_id=None, now=now)
 

@@ -187,6 +187,7 @@ def upgrade() -> None:
     op.create_table(
         "slots",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("feed_item_id", sa.Uuid(), nullable=True),
         sa.Column("court_id", sa.Uuid(), nullable=False),
         sa.Column("start", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end", sa.DateTime(timezone=True), nullable=False),
@@ -198,6 +199,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_slots_court_id_start"), "slots", ["court_id", "start"], unique=False)
     op.create_index(op.f("ix_slots_end"), "slots", ["end"], unique=False)
+    op.create_index(op.f("ix_slots_feed_item_id"), "slots", ["feed_item_id"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1191,6 +1193,7 @@ def downgrade() -> None:
     op.drop_table("verification_codes")
     op.drop_index(op.f("ix_users_game_reminder_min"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_slots_feed_item_id"), table_name="slots")
     op.drop_index(op.f("ix_slots_end"), table_name="slots")
     op.drop_index(op.f("ix_slots_court_id_start"), table_name="slots")
     op.drop_table("slots")
