@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
@@ -12,7 +13,7 @@ from reva.bookings.invitations import find_invited_booking_id, is_awaiting_repay
 from reva.bookings.models import Booking, Share, Visibility
 from reva.clubs.models import Club
 from reva.core.localization import LocalizedText, format_amount, format_date_time, isolate_name
-from reva.users.models import User
+from reva.users.models import User, UserState
 
 INVITATION_TITLE = LocalizedText("{name} invited you to play padel", "הזמנה למשחק פאדל מאת {name}")
 OPEN_GAME_TITLE = LocalizedText("Join an open padel game", "מצטרפים למשחק פאדל פתוח")
@@ -50,7 +51,14 @@ def describe_club(club: Club) -> LocalizedText:
 
 
 async def find_booking(session: AsyncSession, booking_id: UUID) -> Booking | None:
-    return await session.get(Booking, booking_id, options=[selectinload(Booking.shares)])
+    """The booking of a suspended or deleted organiser has no preview."""
+    bookings = await session.scalars(
+        select(Booking)
+        .join(User, User.id == Booking.organiser_id)
+        .where(Booking.id == booking_id, User.state == UserState.ACTIVE)
+        .options(selectinload(Booking.shares))
+    )
+    return bookings.first()
 
 
 async def build_booking_preview(

@@ -18,7 +18,7 @@ from reva.bookings.settlement import settle_booking
 from reva.core.errors import NotFoundError
 from reva.core.settings import Settings
 from reva.payments.models import RefundReason
-from reva.users.models import User
+from reva.users.models import User, UserState
 from reva.users.players import build_block_condition, is_blocked
 from reva.users.service import lock_user, require_complete_profile
 
@@ -60,7 +60,8 @@ async def find_offered_seat(
     """Return the user's own seat, or the seat that the token offers. None means none is open."""
     if own_seat := booking.find_seat(user_id):
         return own_seat
-    if await is_blocked(session, user_id, booking.organiser_id):
+    organiser = await session.get_one(User, booking.organiser_id)
+    if organiser.state == UserState.SUSPENDED or await is_blocked(session, user_id, organiser.id):
         raise NotFoundError(INVITATION_NOT_FOUND)
     if token == booking.invitation_token:
         return booking.find_open_seat()
