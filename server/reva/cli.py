@@ -7,7 +7,6 @@ from reva.club_api.commands import commands as club_commands
 from reva.core.settings import DatabaseSettings, Settings, load_settings
 from reva.feed.commands import commands as feed_commands
 from reva.live.sockets import MAX_SOCKET_MESSAGE_BYTES
-from reva.migrations import upgrade_database
 from reva.moderation.commands import commands as moderation_commands
 from reva.payments.commands import commands as refund_commands
 
@@ -26,6 +25,9 @@ cli.add_typer(refund_commands, name="refunds")
 @cli.command("migrate")
 def migrate_database() -> None:
     """Apply pending migrations to DATABASE_URL."""
+    # Imported here, because Alembic would add 6 MB to every worker.
+    from reva.migrations import upgrade_database
+
     upgrade_database(load_settings(DatabaseSettings).database_url)
 
 

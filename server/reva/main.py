@@ -1,5 +1,7 @@
 """The production entry point, which `reva serve` runs."""
 
+import gc
+
 from fastapi import FastAPI
 
 from reva.app import create_app
@@ -13,4 +15,8 @@ from reva.integrations.services import create_services
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings(Settings)
-    return create_app(settings, create_services(settings, SystemClock(), create_http_client()))
+    app = create_app(settings, create_services(settings, SystemClock(), create_http_client()))
+    # What exists now lives until the exit. Each full collection would pause requests to scan it.
+    gc.collect()
+    gc.freeze()
+    return app

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Protocol
 from uuid import UUID
 
@@ -9,17 +9,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from reva.availability.errors import SlotTakenError
 from reva.availability.models import CourtReservation
 from reva.availability.schemas import SlotStateChange, SlotUpdatedEvent
-from reva.availability.slots import SLOT_STATE
+from reva.availability.slots import MAX_SLOT_DURATION, SLOT_STATE
 from reva.availability.versions import increment_availability_version
 from reva.clubs.models import Slot
 from reva.clubs.service import get_club_topic
 from reva.live.events import publish_event
 
-MAX_SLOT_DURATION = timedelta(minutes=120)
 MAX_SLOTS_PER_EVENT = 100
 
 INSERT_RESERVATION = (
-    insert(CourtReservation).on_conflict_do_nothing().returning(CourtReservation.booking_id)
+    insert(CourtReservation)
+    .on_conflict_do_nothing()
+    .returning(CourtReservation.booking_id)
+    .execution_options(dml_strategy="raw")
 )
 SELECT_OVERLAPPING_SLOTS = select(Slot.id, SLOT_STATE.label("state")).where(
     Slot.court_id == bindparam("court_id"),

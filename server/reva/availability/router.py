@@ -15,7 +15,8 @@ from reva.users.sessions import Caller
 
 router = APIRouter(tags=["availability"])
 
-grid_cache = ResponseCache(max_bytes=24 * 1024 * 1024)
+# About 1,100 grids of 306 slots.
+grid_cache = ResponseCache(max_bytes=11 * 1024 * 1024)
 
 
 @router.get("/clubs/{id}/slots", response_model=Page[schemas.Slot])

@@ -17,10 +17,9 @@ from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by, distinct_o
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.availability.models import AvailabilityVersion, CourtReservation
-from reva.availability.reservations import MAX_SLOT_DURATION
 from reva.availability.schemas import MAX_TIMES_PER_CLUB, SlotSearch
+from reva.availability.slots import IS_DAY_RESERVATION, IS_DAY_SLOT, build_day_parameters
 from reva.clubs.models import Club, Court, Slot
-from reva.core.clock import get_day_bounds
 from reva.core.sql_json import build_json_object, format_json_instant
 
 DOUBLES_PLAYER_COUNT = 4
@@ -48,10 +47,9 @@ club_days_by_date_and_duration: LRUCache[tuple[date, int], ClubDays] = LRUCache(
 SELECT_VERSIONS = select(Club.id, func.coalesce(AvailabilityVersion.version, 0)).outerjoin(
     AvailabilityVersion
 )
-DAY_RANGE = func.tstzrange(bindparam("day_start"), bindparam("latest_end"))
 RESERVED_RANGES = (
     select(func.coalesce(func.range_agg(CourtReservation.time_range), func.tstzmultirange()))
-    .where(CourtReservation.court_id == Court.id, CourtReservation.time_range.overlaps(DAY_RANGE))
+    .where(CourtReservation.court_id == Court.id, IS_DAY_RESERVATION)
     .label("reserved_ranges")
 )
 # Materialised, so that reservations are read once per court instead of once per slot.
@@ -67,8 +65,7 @@ CHEAPEST_FREE_SLOTS = (
     .ext(distinct_on(COURTS.club_id, Slot.start))
     .where(
         Slot.court_id == COURTS.id,
-        Slot.start >= bindparam("day_start"),
-        Slot.start < bindparam("day_end"),
+        IS_DAY_SLOT,
         Slot.duration_min == bindparam("duration_min"),
         ~Slot.is_taken_at_club,
         ~COURTS.reserved_ranges.bool_op("&&")(func.tstzrange(Slot.start, Slot.end)),
@@ -96,14 +93,11 @@ SELECT_CLUB_DAYS = select(
 async def query_club_days(
     session: AsyncSession, search: SlotSearch, versions_by_club_id: Mapping[UUID, int]
 ) -> ClubDays:
-    day_start, day_end = get_day_bounds(search.date)
     rows = await session.execute(
         SELECT_CLUB_DAYS,
         {
             "club_ids": list(versions_by_club_id),
-            "day_start": day_start,
-            "day_end": day_end,
-            "latest_end": day_end + MAX_SLOT_DURATION,
+            **build_day_parameters(search.date),
             "duration_min": search.duration_min,
         },
     )

@@ -20,6 +20,8 @@ INCREMENT_VERSION = (
         set_={"version": AvailabilityVersion.version + 1},
     )
     .returning(AvailabilityVersion.version)
+    # The default strategy, a bulk insert, builds the statement again on each execution.
+    .execution_options(dml_strategy="raw")
 )
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.availability.errors import SlotStartedError, SlotTakenError
@@ -56,6 +56,9 @@ COUNT_UNPAID_HOLDS = (
         Share.paid_agorot == 0,
     )
 )
+SELECT_ORGANISER_CHECKS: Select[UUID | None, int] = select(
+    SELECT_REPEATED_BOOKING_ID.label("repeated_id"), COUNT_UNPAID_HOLDS.label("unpaid_hold_count")
+)
 
 
 async def quote_slot(
@@ -91,15 +94,15 @@ async def create_booking(
     # This lock serialises the organiser's repeated requests and their count of unpaid holds.
     organiser = await lock_user(session, organiser_id)
     require_complete_profile(organiser)
-    if repeated_id := await session.scalar(
-        SELECT_REPEATED_BOOKING_ID, {"organiser_id": organiser_id, "key": idempotency_key}
-    ):
+    parameters = {"organiser_id": organiser_id, "key": idempotency_key}
+    checks = await session.execute(SELECT_ORGANISER_CHECKS, parameters)
+    repeated_id, unpaid_hold_count = checks.one()
+    if repeated_id:
         return repeated_id
     quote = await quote_slot(session, request.slot_id, request.player_count, now)
     if quote.slot.price_agorot != request.expected_price_agorot:
         raise PriceChangedError
-    hold_count = await session.execute(COUNT_UNPAID_HOLDS, {"organiser_id": organiser_id})
-    if hold_count.scalar_one() >= MAX_UNPAID_HOLDS:
+    if unpaid_hold_count >= MAX_UNPAID_HOLDS:
         raise TooManyUnpaidHoldsError
 
     booking = build_booking(organiser_id, request, quote, idempotency_key, now)

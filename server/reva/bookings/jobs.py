@@ -1,6 +1,6 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings.lifecycle import lock_booking
@@ -9,22 +9,32 @@ from reva.bookings.rules import COVER_REPAYMENT_PERIOD
 from reva.runtime import Job, Runtime
 
 
-async def apply_booking_deadlines(runtime: Runtime) -> None:
-    now = runtime.get_time()
-
-    async def apply_deadlines(session: AsyncSession, booking: Booking) -> None:
+async def apply_deadlines(runtime: Runtime, is_due: ColumnElement[bool], now: datetime) -> None:
+    async def process_booking(session: AsyncSession, booking: Booking) -> None:
         await lock_booking(session, booking.id, now)
 
+    await runtime.database.process_due_rows(Booking, is_due, process_booking)
+
+
+async def apply_booking_deadlines(runtime: Runtime) -> None:
+    now = runtime.get_time()
     has_expired_hold = (Booking.state == BookingState.PENDING) & (Booking.hold_until <= now)
     has_expired_claim = Booking.id.in_(
         select(Share.booking_id).where(Share.claim_expires_at <= now)
     )
     has_ended = (Booking.state == BookingState.CONFIRMED) & (Booking.end <= now)
-    has_expired_debt = Booking.id.in_(select(Share.booking_id).where(Share.due_agorot > 0)) & (
-        Booking.end <= now - COVER_REPAYMENT_PERIOD
-    )
-    for is_due in (has_expired_hold, has_expired_claim, has_ended, has_expired_debt):
-        await runtime.database.process_due_rows(Booking, is_due, apply_deadlines)
+    for is_due in (has_expired_hold, has_expired_claim, has_ended):
+        await apply_deadlines(runtime, is_due, now)
 
 
-JOBS = [Job(apply_booking_deadlines, timedelta(seconds=5))]
+async def waive_expired_debts(runtime: Runtime) -> None:
+    """This reads every unpaid share, so it runs less often than the other deadlines."""
+    now = runtime.get_time()
+    has_debt = Booking.id.in_(select(Share.booking_id).where(Share.due_agorot > 0))
+    await apply_deadlines(runtime, has_debt & (Booking.end <= now - COVER_REPAYMENT_PERIOD), now)
+
+
+JOBS = [
+    Job(apply_booking_deadlines, timedelta(seconds=5)),
+    Job(waive_expired_debts, timedelta(minutes=10)),
+]

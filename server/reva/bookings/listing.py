@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, Uuid, bindparam, cast, select, true, tuple_
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings.models import ACTIVE_STATES, Booking, Share
@@ -19,6 +19,7 @@ from reva.bookings.queries import (
 from reva.bookings.schemas import BookingScope
 from reva.core.pagination import SortKey, build_page, decode_cursor
 from reva.core.settings import Settings
+from reva.core.sql_json import encode_json
 
 ASCENDING_SCOPES = (BookingScope.UPCOMING, BookingScope.UNPAID)
 CONDITIONS_BY_SCOPE: dict[BookingScope, ColumnElement[bool]] = {
@@ -34,7 +35,7 @@ CURSOR_KEY = tuple_(
 
 
 @cache
-def build_page_statement(scope: BookingScope, *, has_cursor: bool) -> Select[str, datetime, UUID]:
+def build_page_statement(scope: BookingScope, *, has_cursor: bool) -> Select[bytes, datetime, UUID]:
     """Select the ids first, so that JSON is built for the rows of one page only."""
     is_ascending = scope in ASCENDING_SCOPES
     ordering = [column.asc() if is_ascending else column.desc() for column in ROW_KEY.clauses]
@@ -50,7 +51,7 @@ def build_page_statement(scope: BookingScope, *, has_cursor: bool) -> Select[str
         page_ids = page_ids.where(ROW_KEY > CURSOR_KEY if is_ascending else ROW_KEY < CURSOR_KEY)
     return (
         SELECT_BOOKINGS.with_only_columns(
-            cast(BOOKING_JSON, Text).label("document"), Booking.start, Booking.id
+            encode_json(BOOKING_JSON).label("document"), Booking.start, Booking.id
         )
         .where(Booking.id.in_(page_ids))
         .order_by(*ordering)
@@ -64,11 +65,13 @@ async def render_booking_page(
     scope: BookingScope,
     cursor: str | None,
     limit: int,
-) -> str:
+) -> bytes:
     parameters = build_viewer_parameters(settings, viewer_id) | {"row_count": limit + 1}
     if cursor:
         parameters["cursor_start"], parameters["cursor_id"] = decode_cursor(cursor)
-    result = await session.execute(build_page_statement(scope, has_cursor=bool(cursor)), parameters)
-    page = build_page(result.all(), limit, lambda row: SortKey(row.start, row.id))
-    items = ",".join(row.document for row in page.items)
-    return f'{{"items":[{items}],"nextCursor":{json.dumps(page.next_cursor)}}}'
+    statement = build_page_statement(scope, has_cursor=bool(cursor))
+    connection = await session.connection()
+    rows = (await connection.execute(statement, parameters)).all()
+    page = build_page(rows, limit, lambda row: SortKey(row.start, row.id))
+    items = b",".join(row.document for row in page.items)
+    return b'{"items":[%b],"nextCursor":%b}' % (items, json.dumps(page.next_cursor).encode())

@@ -72,7 +72,8 @@ BOOKED_SLOT_JSON = build_json_object(
     price_agorot=Booking.price_agorot,
     state=case(
         (IS_PENDING, SlotState.HELD.value),
-        (Booking.state.in_([BookingState.CONFIRMED, BookingState.PLAYED]), SlotState.BOOKED.value),
+        (Booking.state == BookingState.CONFIRMED, SlotState.BOOKED.value),
+        (Booking.state == BookingState.PLAYED, SlotState.BOOKED.value),
         else_=SlotState.FREE.value,
     ),
 )

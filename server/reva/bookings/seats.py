@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.bookings.errors import AlreadyInBookingError, PlayerUnavailableError
@@ -14,6 +14,12 @@ from reva.bookings.schemas import Invitee, UserInvitee
 from reva.users.models import User, UserState
 from reva.users.phones import normalize_phone
 from reva.users.players import build_block_condition
+
+SELECT_INVITABLE_IDS = select(User.id).where(
+    User.state == UserState.ACTIVE, ~build_block_condition(bindparam("organiser_id"), User.id)
+)
+SELECT_INVITEE_BY_ID = SELECT_INVITABLE_IDS.where(User.id == bindparam("id"))
+SELECT_INVITEE_BY_PHONE = SELECT_INVITABLE_IDS.where(User.phone == bindparam("phone"))
 
 
 @dataclass(frozen=True)
@@ -103,14 +109,12 @@ def require_distinct_occupants(identifiers: Sequence[UUID | str | None]) -> None
 async def resolve_invitee(
     session: AsyncSession, booking: Booking, invitee: Invitee, phone_field_name: str
 ) -> ResolvedInvitee:
-    select_invitable_id = select(User.id).where(
-        User.state == UserState.ACTIVE, ~build_block_condition(booking.organiser_id, User.id)
-    )
+    parameters = {"organiser_id": booking.organiser_id}
     if isinstance(invitee, UserInvitee):
-        if await session.scalar(select_invitable_id.where(User.id == invitee.user_id)) is None:
+        if not await session.scalar(SELECT_INVITEE_BY_ID, {**parameters, "id": invitee.user_id}):
             raise PlayerUnavailableError
         return ResolvedInvitee(invitee.user_id)
     # A blocked number is treated as one without an account, which discloses nothing.
     phone = normalize_phone(invitee.phone, phone_field_name)
-    user_id = await session.scalar(select_invitable_id.where(User.phone == phone))
+    user_id = await session.scalar(SELECT_INVITEE_BY_PHONE, {**parameters, "phone": phone})
     return ResolvedInvitee(user_id, phone, invitee.label)

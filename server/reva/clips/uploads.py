@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from reva.availability.reservations import MAX_SLOT_DURATION
+from reva.availability.slots import MAX_SLOT_DURATION
 from reva.bookings.models import Booking, BookingState, Share
 from reva.bookings.notifications import notify_players
 from reva.clips.errors import ReplayDisabledError, UnsupportedFileTypeError

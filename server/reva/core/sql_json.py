@@ -3,7 +3,16 @@
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import JSON, ColumnElement, SQLColumnExpression, func, literal_column
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    LargeBinary,
+    SQLColumnExpression,
+    Text,
+    cast,
+    func,
+    literal_column,
+)
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 
@@ -21,6 +30,11 @@ def aggregate_json_array(
     """Return the array of `item` over the selected rows, which is empty if there are none."""
     items = func.json_agg(aggregate_order_by(item, *order_by))
     return func.coalesce(items, literal_column("'[]'"), type_=JSON)
+
+
+def encode_json(document: ColumnElement[Any]) -> ColumnElement[bytes]:
+    """Return `document` in UTF-8, for a response that Python need not decode."""
+    return func.convert_to(cast(document, Text), literal_column("'UTF8'"), type_=LargeBinary)
 
 
 def format_json_instant(instant: SQLColumnExpression[Any]) -> ColumnElement[str]:

@@ -52,18 +52,28 @@ IS_JOINABLE = (
 
 SELECT_VISIBLE_ID = select(Booking.id).where(Booking.id == bindparam("booking_id"), IS_VISIBLE)
 SELECT_GAME = SELECT_BOOKINGS.where(Booking.id == bindparam("booking_id"), IS_VISIBLE, IS_UPCOMING)
-SELECT_PAGE_IDS = (
-    select(Booking.id)
+SELECT_UPCOMING_GAMES = (
+    select(Booking.id, Booking.start)
     .where(
-        IS_VISIBLE,
+        IS_OPEN_GAME,
         IS_UPCOMING,
         Booking.level_max_tenths >= bindparam("level_min_tenths"),
         Booking.level_min_tenths <= bindparam("level_max_tenths"),
     )
     .order_by(Booking.start, Booking.id)
-    .limit(bindparam("row_count"))
     .correlate(None)
 )
+
+
+def build_presorted_statement(games: Select[UUID, datetime]) -> Select[UUID, datetime]:
+    """Sort `games` before any further condition, which is then checked for one page only."""
+    sorted_games = games.offset(0).subquery()
+    return (
+        select(Booking.id, Booking.start)
+        .join(sorted_games, sorted_games.c.id == Booking.id)
+        .order_by(sorted_games.c.start, sorted_games.c.id)
+        .correlate(None)
+    )
 
 
 @cache
@@ -71,17 +81,20 @@ def build_page_statement(
     *, has_cursor: bool, has_date: bool, has_clubs: bool, is_joinable: bool
 ) -> Select[Any]:
     """Select the ids first, so that JSON is built for the rows of one page only."""
-    page_ids = SELECT_PAGE_IDS
+    games = SELECT_UPCOMING_GAMES
     if has_cursor:
-        page_ids = page_ids.where(IS_AFTER_CURSOR)
+        games = games.where(IS_AFTER_CURSOR)
     if has_date:
-        page_ids = page_ids.where(
+        games = games.where(
             Booking.start >= bindparam("day_start"), Booking.start < bindparam("day_end")
         )
     if has_clubs:
-        page_ids = page_ids.where(Booking.club_id == any_(bindparam("club_ids", type_=ARRAY(Uuid))))
+        games = games.where(Booking.club_id == any_(bindparam("club_ids", type_=ARRAY(Uuid))))
+        # No index has the games of several clubs in order.
+        games = build_presorted_statement(games)
     if is_joinable:
-        page_ids = page_ids.where(IS_JOINABLE)
+        games = games.where(IS_JOINABLE)
+    page_ids = games.with_only_columns(Booking.id).where(IS_VISIBLE).limit(bindparam("row_count"))
     return SELECT_BOOKINGS.where(Booking.id.in_(page_ids)).order_by(Booking.start, Booking.id)
 
 

@@ -30,7 +30,7 @@ class ClipStorage(Protocol):
 class S3ClipStorage:
     def __init__(self, settings: Settings) -> None:
         self._bucket = settings.s3_bucket
-        self._client = boto3.client(
+        self._client = boto3.Session().client(
             "s3",
             endpoint_url=settings.s3_endpoint_url,
             region_name=settings.s3_region,

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.core.errors import InvalidFieldsError
@@ -13,11 +14,16 @@ from reva.users.models import User
 LOCATION_DECIMALS = 2
 SELECTABLE_LEVEL_STEP = 0.5
 
+LOCK_USER = (
+    select(User)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
-    return await session.get_one(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return (await session.scalars(LOCK_USER, {"user_id": user_id})).one()
 
 
 def require_complete_profile(user: User) -> None:

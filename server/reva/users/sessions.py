@@ -58,7 +58,9 @@ async def authenticate_token(session: AsyncSession, runtime: Runtime, token: str
     except jwt.InvalidTokenError:
         raise UnauthorizedError from None
     session_id = UUID(claims["sid"])
-    user_id = await session.scalar(
+    # Every request runs this, and the connection skips the ORM's result processing.
+    connection = await session.connection()
+    user_id = await connection.scalar(
         SELECT_SESSION_USER_ID, {"session_id": session_id, "now": runtime.get_time()}
     )
     if user_id is None:
