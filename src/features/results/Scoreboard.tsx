@@ -100,16 +100,11 @@ export function Scoreboard({
             {action}
           </Column>
           {sets.map((_, index) => (
-            <Text
-              key={index}
-              variant="caption"
-              color="textMuted"
-              isCentered
-              isCompact
-              style={styles.setTitle}
-            >
-              {t('results.set', { number: index + 1 })}
-            </Text>
+            <View key={index} style={styles.setTitle}>
+              <Text variant="caption" color="textMuted" isCentered isCompact>
+                {t('results.set', { number: index + 1 })}
+              </Text>
+            </View>
           ))}
         </Row>
         {[firstTeam, getOtherTeam(firstTeam)].map((team) => (
