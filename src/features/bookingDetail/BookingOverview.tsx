@@ -23,17 +23,17 @@ import { StateNotice } from './StateNotice';
 
 function BookingHeading({ booking }: { booking: Booking }): ReactElement {
   return (
-    <Row>
-      <Column isFlexible>
+    <Column>
+      <Row isWrapping gap="xs" justify="space-between">
         <Text role="heading" variant="title">
           {formatDayTime(booking.slot.start)}
         </Text>
-        <Text variant="detail" color="textMuted">
-          {formatCourtSummary(booking)}
-        </Text>
-      </Column>
-      <BookingStatePill state={booking.state} />
-    </Row>
+        <BookingStatePill state={booking.state} />
+      </Row>
+      <Text variant="detail" color="textMuted">
+        {formatCourtSummary(booking)}
+      </Text>
+    </Column>
   );
 }
 
