@@ -9,14 +9,13 @@ import { Spacing } from '@/constants/theme';
 import { ActivitiesList } from '@/features/activities/ActivitiesList';
 import { ClubGamesList } from '@/features/games/ClubGamesList';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { t } from '@/i18n';
 
 import { AboutSection } from './AboutSection';
 import { ClubHeader, ClubTitle } from './ClubHeader';
 import { CourtsControls, CourtsSection, GridSkeleton } from './CourtsSection';
 import { SectionTabs } from './SectionTabs';
 import { useClub } from './useClub';
-import { SECTIONS, useClubParams } from './useClubParams';
+import { useClubParams } from './useClubParams';
 import { useLiveClub } from './useLiveClub';
 
 /** In a shorter window, the photos and the title would leave too few rows for the grid. */
