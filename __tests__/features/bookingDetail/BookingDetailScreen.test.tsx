@@ -7,6 +7,7 @@ import {
   buildRefundBreakdown,
   buildRefundLine,
 } from '../../../dev/fakeServer/fixtures/bookingChanges';
+import { setBookingLists } from '../../../dev/fakeServer/fixtures/bookings';
 import {
   buildBooking,
   buildClub,
@@ -79,6 +80,17 @@ test('shows a friend’s payment when the socket reports it', async () => {
   await emitBookingUpdate();
 
   expect(await findSeat('Dana, ₪62.50, Paid')).toBeOnTheScreen();
+});
+
+test('does not refetch the booking lists when its socket connects', async () => {
+  setBookingLists(server, {});
+
+  await openBooking();
+  await waitFor(() => expect(server.listOpenSockets(`/live${PATH}`)).toHaveLength(1));
+  await findControl('Players');
+
+  const scopes = server.listRequests('GET /bookings').map(({ query }) => query.scope);
+  expect(scopes.sort()).toEqual(['past', 'unpaid', 'upcoming']);
 });
 
 test('shares the booking’s link while a seat is open', async () => {

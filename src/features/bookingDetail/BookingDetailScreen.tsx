@@ -38,7 +38,7 @@ export function BookingDetailScreen(): ReactElement {
   useLiveEvents(`/live/bookings/${id}`, {
     onEvent: ({ type }) =>
       invalidateTags(queryClient, type === 'booking.updated' ? ['bookings', 'results'] : ['chat']),
-    refetch: () => invalidateTags(queryClient, ['bookings', 'results', 'chat']),
+    refetch: () => queryClient.invalidateQueries({ queryKey: [{ path: { id } }] }),
   });
 
   if (getErrorCode(query.error) === 'not_found') {

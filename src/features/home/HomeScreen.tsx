@@ -62,8 +62,8 @@ export function HomeScreen(): ReactElement {
               {nextGame ? <NextGameHero booking={nextGame} now={now} /> : <NoGamesCard />}
               <UnpaidShareBanners bookings={unpaidQuery.data?.items ?? []} now={now} />
               <HomeQuickActions />
-              <ComingUpSection bookings={laterGames} />
               <ScoreReminders playedGames={playedGames} now={now} />
+              <ComingUpSection bookings={laterGames} />
               <ResultRequests />
               <RegistrationsSection scope="upcoming" />
               {lastGame && <BookAgainSection booking={lastGame} />}
