@@ -12,6 +12,7 @@ from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reva.core.errors import UnauthorizedError
+from reva.core.locks import acquire_advisory_lock
 from reva.core.settings import Settings
 from reva.runtime import AppRuntime, Runtime, Session
 from reva.users.models import User, UserSession, UserState
@@ -97,6 +98,7 @@ async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
 
 async def assign_push_token(session: AsyncSession, session_id: UUID, body: PushTokenUpdate) -> None:
     """Move the token to this session, so that a device gets the pushes of one account only."""
+    await acquire_advisory_lock(session, body.token)
     await session.execute(
         update(UserSession)
         .where(UserSession.push_token == body.token)
