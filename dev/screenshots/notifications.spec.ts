@@ -43,7 +43,9 @@ test('inbox and reminders', async ({ preview, server }) => {
   await preview.getText(t('notifications.remind.rateLimited')).waitFor();
   await preview.captureScreen('remind-sent');
 
-  await preview.openApp('/notifications', await server.signIn(SAMPLE_PHONES.noa));
+  // A notification is stored in its recipient's language, and the sample players' is English.
+  const recipient = getLanguage() === 'en' ? await server.signIn(SAMPLE_PHONES.noa) : friend;
+  await preview.openApp('/notifications', recipient);
   await preview.getControl(t('notifications.permission.allow')).click();
   await preview.captureScreen('inbox');
   await preview.setOffline(true);
