@@ -41,7 +41,9 @@ export function useCheckout(payable: Payable): Checkout {
     payment?.payableId === payableId ? payment.paymentId : null,
   );
 
-  useEffect(() => navigation.addListener('beforeRemove', clearActivePayment), [navigation]);
+  useEffect(() => {
+    if (paymentId) return navigation.addListener('beforeRemove', clearActivePayment);
+  }, [navigation, paymentId]);
 
   function openCardForm({ cardFormUrl }: Payment): void {
     if (!cardFormUrl) return;
