@@ -22,7 +22,9 @@ async def apply_booking_deadlines(runtime: Runtime) -> None:
     has_expired_claim = Booking.id.in_(
         select(Share.booking_id).where(Share.claim_expires_at <= now)
     )
-    has_ended = (Booking.state == BookingState.CONFIRMED) & (Booking.end <= now)
+    # The bound on the start keeps the scan short if PostgreSQL chooses the index on that column.
+    has_started = (Booking.state == BookingState.CONFIRMED) & (Booking.start <= now)
+    has_ended = has_started & (Booking.end <= now)
     for is_due in (has_expired_hold, has_expired_claim, has_ended):
         await apply_deadlines(runtime, is_due, now)
 
