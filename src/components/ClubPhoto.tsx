@@ -25,5 +25,5 @@ export function ClubPhoto({ url, style = StyleSheet.absoluteFill }: ClubPhotoPro
 }
 
 const styles = StyleSheet.create({
-  photo: { backgroundColor: Colors.tint },
+  photo: { backgroundColor: Colors.tint, pointerEvents: 'none' },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Animated, type DimensionValue, StyleSheet, View } from 'react-native';
 
@@ -52,14 +53,16 @@ export function QuickActionsSkeleton(): ReactElement {
 export function SkeletonGroup({ children }: { children: ReactNode }): ReactElement {
   const [opacity] = useState(() => new Animated.Value(1));
   const isMotionReduced = useIsMotionReduced();
+  // An unfocused screen does not follow its queries, so its skeleton can stay mounted for long.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (isMotionReduced) return;
+    if (isMotionReduced || !isFocused) return;
     const createFade = (toValue: number): Animated.CompositeAnimation =>
       Animated.timing(opacity, { toValue, duration: PULSE_DURATION_MS, useNativeDriver: true });
     const pulse = Animated.loop(Animated.sequence([createFade(0.5), createFade(1)]));
     pulse.start();
     return () => pulse.stop();
-  }, [isMotionReduced, opacity]);
+  }, [isFocused, isMotionReduced, opacity]);
   return (
     <Animated.View
       accessible
